@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+/** West, south, east and north, in degrees. West exceeds east where the box crosses 180°. */
+const areaBoxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
+export type AreaBox = z.infer<typeof areaBoxSchema>;
+
+/** A project keeps its own copy, so a newer catalogue never moves its coordinates. */
+export const crsDefinitionSchema = z.object({
+  epsg: z.int(),
+  name: z.string(),
+  bbox: areaBoxSchema,
+  /** A proj string with a numeric ellipsoid and no datum shift. */
+  proj: z.string(),
+  /** Of the system's own unit, which may differ from the project's. */
+  metresPerUnit: z.number().positive(),
+});
+export type CrsDefinition = z.infer<typeof crsDefinitionSchema>;
+
+export const datumShiftSchema = z.object({
+  name: z.string(),
+  bbox: areaBoxSchema,
+  /** As EPSG states it, or null where it states none. */
+  accuracyM: z.number().nullable(),
+  /** Position-vector Helmert parameters, rotations in arcseconds. */
+  towgs84: z.array(z.number()),
+});
+export type DatumShift = z.infer<typeof datumShiftSchema>;

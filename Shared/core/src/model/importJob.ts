@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+export const importFormatSchema = z.enum([
+  'dwg',
+  'dxf',
+  'ncz',
+  'ncn',
+  'gml',
+  'geojson',
+  'kml',
+  'citygml',
+  'points',
+]);
+export type ImportFormat = z.infer<typeof importFormatSchema>;
+
+export const importJobSchema = z.object({
+  id: z.uuid(),
+  /** Absent where the import would have made a project, and failed. */
+  projectId: z.uuid().optional(),
+  fileName: z.string(),
+  /** Absent where the file was not recognised. */
+  format: importFormatSchema.optional(),
+  status: z.enum(['queued', 'parsing', 'done', 'failed']),
+  error: z.string().optional(),
+  fileRef: z.string(),
+  updatedAt: z.iso.datetime(),
+});
+export type ImportJob = z.infer<typeof importJobSchema>;

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { crsDefinitionSchema, datumShiftSchema } from './crs';
+import { attributesSchema, recordFields } from './record';
+
+export const unitsSchema = z.enum(['m', 'ft']);
+export type Units = z.infer<typeof unitsSchema>;
+
+export const projectSchema = z.object({
+  ...recordFields,
+  ownerId: z.string(),
+  name: z.string(),
+  crsEpsg: z.int(),
+  crs: crsDefinitionSchema,
+  /** Absent until the first data or fix tells where the site is. */
+  shift: datumShiftSchema.optional(),
+  units: unitsSchema,
+  /** The length of one project unit, which says which foot "ft" is. */
+  metresPerUnit: z.number().positive(),
+  createdAt: z.iso.datetime(),
+  version: z.int(),
+  isCloud: z.boolean(),
+  localOnly: z.boolean(),
+  syncState: z.enum(['synced', 'pending', 'conflict', 'offline']),
+  attributes: attributesSchema,
+});
+export type Project = z.infer<typeof projectSchema>;
+
+/** The part of a project that says what its coordinates mean. */
+export type Grid = Pick<Project, 'crsEpsg' | 'crs' | 'shift' | 'units' | 'metresPerUnit'>;

@@ -1,0 +1,1 @@
+export { defineProblems, Problem, type ProblemParams } from './problem';

@@ -1,0 +1,4 @@
+export * from './decimal';
+export * from './fold';
+export * from './format';
+export * from './naturalOrder';

@@ -1,0 +1,4 @@
+export * from './limits';
+export * from './questions';
+export * from './reading';
+export * from './source';

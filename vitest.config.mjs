@@ -1,0 +1,12 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('Frontend/mobile/src', import.meta.url)) } },
+  test: {
+    include: ['{Shared,Backend,Frontend}/*/src/**/*.test.ts'],
+    // These need React Native, so jest-expo runs them.
+    exclude: ['**/*.phone.test.ts', '**/node_modules/**'],
+    testTimeout: 60_000,
+  },
+});
