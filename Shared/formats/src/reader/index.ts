@@ -2,3 +2,4 @@ export * from './limits';
 export * from './questions';
 export * from './reading';
 export * from './source';
+export * from './tally';

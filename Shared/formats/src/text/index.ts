@@ -1,0 +1,1 @@
+export { headText, readText, type TextOptions, type TextOutcome } from './readText';
