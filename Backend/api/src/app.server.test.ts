@@ -1,0 +1,41 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import request from 'supertest';
+import { afterAll, expect, test } from 'vitest';
+import { createServer } from './app.server';
+
+const BUNDLE = 'index-0123456789abcdef0123456789abcdef.js';
+const webRoot = mkdtempSync(join(tmpdir(), 'web-'));
+writeFileSync(join(webRoot, 'index.html'), '<title>App</title>');
+writeFileSync(join(webRoot, BUNDLE), 'let a;'.repeat(1000));
+writeFileSync(join(webRoot, 'canvaskit.wasm'), new Uint8Array(5000));
+const app = await createServer(webRoot);
+await app.listen(0, '127.0.0.1');
+const get = (path) => request(app.getHttpServer()).get(path);
+
+afterAll(async () => {
+  await app.close();
+  rmSync(webRoot, { recursive: true });
+});
+
+test('the health route answers', () => get('/health').expect(200, { status: 'ok' }));
+
+test('the page is checked on each load, and is not sent again when unchanged', async () => {
+  const page = await get('/').expect(200, '<title>App</title>');
+  expect(page.headers['cache-control']).toBe('no-cache');
+  await get('/').set('If-None-Match', page.headers.etag).expect(304);
+});
+
+test('a bundle named after its contents is compressed and kept', () =>
+  get(`/${BUNDLE}`)
+    .expect('Content-Encoding', 'gzip')
+    .expect('Cache-Control', /immutable/));
+
+test('WebAssembly has the type that streaming compilation needs, compressed', () =>
+  get('/canvaskit.wasm')
+    .expect('Content-Type', 'application/wasm')
+    .expect('Content-Encoding', 'gzip')
+    .expect('Cache-Control', 'no-cache'));
+
+test('a missing file is 404, not the page', () => get('/missing.js').expect(404));

@@ -1,0 +1,12 @@
+import type { ServerResponse } from 'node:http';
+
+const CONTENT_HASH_IN_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+/** A file named after its contents is kept for good; any other is checked on each load. */
+export function setWebHeaders(response: ServerResponse, path: string): void {
+  response.setHeader(
+    'Cache-Control',
+    CONTENT_HASH_IN_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+  );
+  response.setHeader('X-Content-Type-Options', 'nosniff');
+}

@@ -1,0 +1,45 @@
+import './build.mjs';
+import { join } from 'node:path';
+import { installBrowser, runBrowserTests } from './lib/browser.mjs';
+import { exportApp } from './lib/build.mjs';
+import { compileSqlite } from './lib/install.mjs';
+import { APP, exitUnless, ROOT, runTool } from './lib/run.mjs';
+
+const SOURCES = ['Shared/core', 'Shared/formats', 'Backend/api', 'Frontend/mobile'];
+
+/** @param {string} folder */
+const typeCheck = (folder) => runTool('typescript', ['tsc', '-p', folder]);
+/** @param {'ios' | 'android'} platform */
+const exportBytecode = (platform) => exportApp(platform, join(ROOT, 'dist', platform));
+
+/** @type {Record<string, () => boolean>} */
+const steps = {
+  ESLint: () => runTool('eslint', ['eslint', '--max-warnings', '0', '.']),
+  Prettier: () => runTool('prettier', ['prettier', '--check', '.']),
+  Types: () => [...SOURCES, 'scripts'].map(typeCheck).every(Boolean),
+  'Import rules': () =>
+    runTool('dependency-cruiser', ['depcruise', ...SOURCES.map((folder) => `${folder}/src`)]),
+  'Unit tests': () => runTool('vitest', ['vitest', 'run']),
+  'Phone tests': () => runTool('jest', ['jest'], { cwd: APP }),
+  'Browser tests': () => runBrowserTests([]),
+  'iOS export': () => exportBytecode('ios'),
+  'Android export': () => exportBytecode('android'),
+};
+
+compileSqlite();
+await installBrowser();
+
+const results = Object.entries(steps).map(([name, step]) => {
+  console.error(`\n== ${name}`);
+  const start = performance.now();
+  return { name, passed: step(), seconds: Math.round((performance.now() - start) / 1000) };
+});
+
+console.log();
+for (const { name, passed, seconds } of results) {
+  console.log(`${passed ? 'passed' : 'FAILED'}  ${name} (${seconds} s)`);
+}
+exitUnless(
+  results.every(({ passed }) => passed),
+  'Some checks failed.',
+);
