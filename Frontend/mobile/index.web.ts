@@ -1,0 +1,9 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { registerRootComponent } from 'expo';
+import './src/theme/tailwind.css';
+import { loadBrowserFonts } from './src/theme/browserFonts';
+
+// Skia binds to CanvasKit when it is first imported, so the app is required only afterwards.
+void Promise.all([LoadSkiaWeb({ locateFile: () => '/canvaskit.wasm' }), loadBrowserFonts()]).then(
+  () => registerRootComponent(require('./src/App').App),
+);

@@ -1,0 +1,91 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HEADER_HEIGHT } from '@/theme';
+import { classes } from '@/theme/classes';
+import { IconButton, type IconButtonProps } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Replaces going back. A tab has no back button. */
+  onBack?: () => void;
+  actions?: Pick<IconButtonProps, 'icon' | 'label' | 'onPress' | 'disabled'>[];
+  /** Stands before the actions, as a pill does. */
+  status?: ReactNode;
+  /** The white bar under the thumb, which stays clear of the keyboard and the home bar. */
+  dock?: ReactNode;
+  dockClassName?: string;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  onBack,
+  actions = [],
+  status,
+  dock,
+  dockClassName,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    <View className="flex-1 bg-white" style={{ paddingBottom: isTab ? 0 : insets.bottom }}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="bg-primary" style={{ ...sides, paddingTop: insets.top }}>
+          <View className="flex-row items-center px-1" style={{ minHeight: HEADER_HEIGHT }}>
+            {!isTab && (
+              <IconButton
+                variant="header"
+                icon="chevron-back"
+                label={t('common.back')}
+                onPress={onBack ?? navigation.goBack}
+              />
+            )}
+            <View className={classes('flex-1 py-1 pr-2', isTab ? 'pl-3' : 'pl-1')}>
+              <Text
+                role="heading"
+                numberOfLines={1}
+                className={classes(
+                  'font-bold text-white',
+                  subtitle ? 'text-lg leading-6' : isTab ? 'text-2xl' : 'text-xl',
+                )}
+              >
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text numberOfLines={1} className="text-[13px] font-medium leading-4 text-white">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {status ? <View className="pr-3">{status}</View> : null}
+            {actions.map((action) => (
+              <IconButton key={action.label} variant="header" {...action} />
+            ))}
+          </View>
+        </View>
+        <View className="flex-1 overflow-hidden bg-page" style={sides}>
+          <View className="flex-1">{children}</View>
+        </View>
+        {dock ? (
+          <View style={sides}>
+            <View className={classes('gap-2 border-t border-rule px-4 py-3', dockClassName)}>
+              {dock}
+            </View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { cancelDialog, confirmDiscard } from '@/store/dialogStore';
+import { classes } from '@/theme/classes';
+import { Entrance } from './Entrance';
+import { IconButton } from './IconButton';
+import { OverlayHost } from './overlays/OverlayHost';
+import { Scrim } from './overlays/Scrim';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Something typed is unsaved, so closing asks first. */
+  dirty?: boolean;
+  /** The content scrolls by itself, as a FlashList does, and gets a tall sheet to fill. */
+  list?: boolean;
+  /** Stays under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** For scrolling content, which is otherwise padded and spaced by 16. */
+  contentClassName?: string;
+  children: ReactNode;
+}
+
+/** Open while it is rendered. A sheet that opens over another is rendered among its children. */
+export function Sheet({
+  title,
+  onClose,
+  dirty,
+  list,
+  footer,
+  contentClassName,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const close = (): void => void closeUnlessKept(onClose, dirty);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={() => cancelDialog() || close()}
+    >
+      <GestureHandlerRootView>
+        <OverlayHost inSheet>
+          <Scrim onPress={close} />
+          <KeyboardAvoidingView
+            behavior="padding"
+            pointerEvents="box-none"
+            style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
+          >
+            <Entrance rise={120} style={{ ...PANEL, height: list ? 640 : undefined }}>
+              <View className="min-h-14 flex-row items-center rounded-t-xl bg-primary-deep pl-[52px] pr-1">
+                <Text
+                  role="heading"
+                  numberOfLines={1}
+                  className="flex-1 text-center text-lg font-bold text-white"
+                >
+                  {title}
+                </Text>
+                <IconButton
+                  variant="header"
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={close}
+                />
+              </View>
+              <View className="shrink grow bg-white" style={{ paddingBottom: insets.bottom }}>
+                {list ? (
+                  <View className="flex-1">{children}</View>
+                ) : (
+                  <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerClassName={classes('gap-4 p-4', contentClassName)}
+                  >
+                    {children}
+                  </ScrollView>
+                )}
+                {footer ? (
+                  <View className="gap-2 border-t border-rule px-4 py-3">{footer}</View>
+                ) : null}
+              </View>
+            </Entrance>
+          </KeyboardAvoidingView>
+        </OverlayHost>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const PANEL = { flexShrink: 1, width: '100%', maxWidth: 560, alignSelf: 'center' } as const;
+
+export async function closeUnlessKept(onClose: () => void, dirty?: boolean): Promise<void> {
+  if (!dirty || (await confirmDiscard())) onClose();
+}

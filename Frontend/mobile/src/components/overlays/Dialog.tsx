@@ -1,0 +1,57 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, ScrollView, View } from 'react-native';
+import { cancelDialog, type Question } from '@/store/dialogStore';
+import { Button } from '../Button';
+import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+import { Scrim } from './Scrim';
+
+export function Dialog({ question }: { question: Question }): ReactElement {
+  const { t } = useTranslation();
+  const { kind, title, message, choices, cancelLabel, answer } = question;
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return;
+    return BackHandler.addEventListener('hardwareBackPress', cancelDialog).remove;
+  }, []);
+
+  return (
+    <View
+      aria-modal
+      role="alertdialog"
+      aria-label={title}
+      className="absolute inset-0 items-center justify-center px-4 py-14"
+    >
+      <Scrim onPress={cancelDialog} />
+      <View className="w-80 max-w-full shrink overflow-hidden rounded-xl bg-white">
+        <ScrollView>
+          <View className="gap-2 px-4 pt-5">
+            <Text role="heading" className="text-center text-lg font-bold">
+              {title}
+            </Text>
+            {message ? <Text className="text-center text-ink-soft">{message}</Text> : null}
+          </View>
+          {kind === 'choose' && (
+            <View className="mt-4 border-t border-rule">
+              {choices.map((choice, index) => (
+                <ListRow key={index} {...choice} onPress={() => answer(index)} />
+              ))}
+            </View>
+          )}
+        </ScrollView>
+        <View className="gap-2 p-4">
+          {kind === 'confirm' && (
+            <Button
+              variant={choices[0].destructive ? 'danger' : 'primary'}
+              label={choices[0].label}
+              onPress={() => answer(0)}
+            />
+          )}
+          <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={answer} />
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dismissToast, type Toast } from '@/store/toastStore';
+import { colors, HEADER_HEIGHT, shadows } from '@/theme';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+
+const TONES = {
+  info: { icon: 'information-circle', fill: colors.ink.DEFAULT },
+  success: { icon: 'checkmark-circle', fill: colors.success.deep },
+  error: { icon: 'alert-circle', fill: colors.danger.deep },
+} as const;
+
+const GLANCE_MS = 3000;
+const READ_AND_ACT_MS = 8000;
+
+/** Hangs under the header, away from the dock, and lets touches through all but its buttons. */
+export function ToastBar({ toast }: { toast: Toast }): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { message, tone = 'info', action } = toast;
+  const lingers = tone === 'error' || action !== undefined;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(dismissToast, lingers ? READ_AND_ACT_MS : GLANCE_MS);
+    return () => clearTimeout(timer);
+  }, [toast, lingers]);
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-4 items-center"
+      style={{ top: top + HEADER_HEIGHT + 8 }}
+    >
+      <View
+        pointerEvents="box-none"
+        className="min-h-14 w-full max-w-lg flex-row items-center rounded-lg p-1"
+        style={{ ...shadows.floating, backgroundColor: TONES[tone].fill }}
+      >
+        <View pointerEvents="none" className="flex-1 flex-row items-center gap-2 p-2">
+          <Icon name={TONES[tone].icon} size={22} color={colors.white} />
+          <Text
+            role={tone === 'error' ? 'alert' : 'status'}
+            className="flex-1 font-medium text-white"
+          >
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <Button
+            variant="light"
+            label={action.label}
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          />
+        )}
+        {lingers && (
+          <IconButton
+            variant="header"
+            icon="close"
+            label={t('common.dismiss')}
+            onPress={dismissToast}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

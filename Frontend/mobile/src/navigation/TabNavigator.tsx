@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components';
+import { MapScreen } from '@/screens/map/MapScreen';
+import { ProjectsScreen } from '@/screens/projects/ProjectsScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { colors } from '@/theme';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const ICONS = {
+  Projects: 'folder-outline',
+  Map: 'map-outline',
+  Settings: 'settings-outline',
+} as const;
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`common.screens.${route.name}`),
+        tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} color={color} />,
+        tabBarActiveTintColor: colors.primary.DEFAULT,
+        tabBarInactiveTintColor: colors.ink.soft,
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarStyle: { height: 58 + bottom },
+      })}
+    >
+      <Tab.Screen name="Projects" component={ProjectsScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Projects: undefined;
+  Map: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  NewProject: undefined;
+  /** Without a project, the import makes one. */
+  Import: { projectId?: string };
+  /** `focusId` is an entity to zoom to and select. */
+  Drawing: { projectId: string; focusId?: string };
+  CoordinateTable: { projectId: string };
+  /** `pointIds` are record ids, in the order to stake them. */
+  Stakeout: { projectId: string; targetId?: string; pointIds?: string[] };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type --
+   React Navigation types `useNavigation` through this global. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,79 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
+import { create } from 'zustand';
+import { i18n } from '@/i18n';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  icon?: keyof typeof Ionicons.glyphMap;
+  destructive?: boolean;
+}
+
+interface Wording {
+  title: string;
+  message?: string;
+  cancelLabel?: string;
+}
+
+export interface Question extends Wording {
+  /** A confirmation shows its one choice as a button; other choices are rows. */
+  kind: 'confirm' | 'choose';
+  choices: Choice<unknown>[];
+  answer: (index?: number) => void;
+}
+
+/** The first question is on show, and the rest wait their turn. */
+export const useDialogStore = create<{ questions: Question[] }>(() => ({ questions: [] }));
+
+function ask<Value>(
+  kind: Question['kind'],
+  wording: Wording & { choices: Choice<Value>[] },
+): Promise<Value | undefined> {
+  return new Promise((resolve) => {
+    const question: Question = {
+      ...wording,
+      kind,
+      answer: (index) => {
+        useDialogStore.setState(({ questions }) => ({
+          questions: questions.filter((other) => other !== question),
+        }));
+        resolve(index === undefined ? undefined : wording.choices[index].value);
+      },
+    };
+    useDialogStore.setState(({ questions }) => ({ questions: [...questions, question] }));
+  });
+}
+
+/** Resolves to the chosen value, or to undefined when cancelled. */
+export function choose<const Value>(
+  wording: Wording & { choices: Choice<Value>[] },
+): Promise<Value | undefined> {
+  return ask('choose', wording);
+}
+
+export async function confirm({
+  confirmLabel,
+  destructive,
+  ...wording
+}: Wording & { confirmLabel: string; destructive?: boolean }): Promise<boolean> {
+  const choices = [{ value: true, label: confirmLabel, destructive }];
+  return (await ask('confirm', { ...wording, choices })) ?? false;
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: i18n.t('common.discard.title'),
+    message: i18n.t('common.discard.message'),
+    confirmLabel: i18n.t('common.discard.confirm'),
+    cancelLabel: i18n.t('common.discard.cancel'),
+    destructive: true,
+  });
+}
+
+/** Cancels the question on show, and says whether there was one. */
+export function cancelDialog(): boolean {
+  const [question] = useDialogStore.getState().questions;
+  question?.answer();
+  return question !== undefined;
+}

@@ -1,0 +1,25 @@
+import type { Units } from '@cad-gis-field/core/model';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface Settings {
+  /** The default for new projects. */
+  units: Units;
+  /** How near a stakeout target counts as on it. */
+  toleranceM: number;
+}
+
+export const DEFAULT_SETTINGS: Settings = { units: 'm', toleranceM: 0.05 };
+
+export const useSettingsStore = create<Settings>()(
+  persist(() => DEFAULT_SETTINGS, {
+    name: 'settings',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+/** Applies at once, and rejects if the change could not be stored. */
+export async function saveSettings(change: Partial<Settings>): Promise<void> {
+  await useSettingsStore.setState(change);
+}

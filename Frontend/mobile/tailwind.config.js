@@ -1,0 +1,9 @@
+const { colors } = require('./src/theme');
+
+module.exports = {
+  content: ['./src/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  // The app is light only, but NativeWind's web runtime throws under the default, "media".
+  darkMode: 'class',
+  theme: { colors: { transparent: 'transparent', ...colors } },
+};
