@@ -1,5 +1,5 @@
 import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { create } from 'zustand';
 import { useDialogStore } from '@/store/dialogStore';
 import { useToastStore } from '@/store/toastStore';
@@ -22,6 +22,8 @@ export function OverlayHost({ inSheet, children }: Props): ReactElement {
   const onTop = useOpenSheets(({ ids }) => ids.at(-1) === (inSheet ? id : undefined));
   const question = useDialogStore(({ questions }) => (onTop ? questions.at(0) : undefined));
   const toast = useToastStore((state) => (onTop ? state.toast : undefined));
+  // A phone hides what lies under a modal from screen readers by itself.
+  const covered = question !== undefined || (Platform.OS === 'web' && !onTop);
 
   useEffect(() => {
     if (!inSheet) return;
@@ -31,7 +33,7 @@ export function OverlayHost({ inSheet, children }: Props): ReactElement {
 
   return (
     <View className="flex-1">
-      <View collapsable={false} className="flex-1" aria-hidden={!onTop || question !== undefined}>
+      <View collapsable={false} className="flex-1" aria-hidden={covered}>
         {children}
       </View>
       {question && <Dialog question={question} />}
