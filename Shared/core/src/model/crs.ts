@@ -9,7 +9,9 @@ export const crsDefinitionSchema = z.object({
   epsg: z.int(),
   name: z.string(),
   bbox: areaBoxSchema,
-  /** A proj string with a numeric ellipsoid and no datum shift. */
+  /** The datum's EPSG code. */
+  datum: z.int(),
+  /** A proj string in metres, east and north, with a numeric ellipsoid and no datum shift. */
   proj: z.string(),
   /** Of the system's own unit, which may differ from the project's. */
   metresPerUnit: z.number().positive(),
@@ -18,10 +20,12 @@ export type CrsDefinition = z.infer<typeof crsDefinitionSchema>;
 
 export const datumShiftSchema = z.object({
   name: z.string(),
+  /** Where it applies, in words. */
+  area: z.string(),
   bbox: areaBoxSchema,
   /** As EPSG states it, or null where it states none. */
   accuracyM: z.number().nullable(),
-  /** Position-vector Helmert parameters, rotations in arcseconds. */
+  /** Position-vector Helmert parameters, rotations in arcseconds. None on WGS 84 itself. */
   towgs84: z.array(z.number()),
 });
 export type DatumShift = z.infer<typeof datumShiftSchema>;
