@@ -1,0 +1,6 @@
+export * from './change';
+export * from './features';
+export * from './ids';
+export * from './pointIds';
+export * from './projects';
+export * from './rules';

@@ -1,0 +1,5 @@
+export * from './cells';
+export { KIND, TILE_FORMAT, type TileArrays } from './layout';
+export * from './packTile';
+export * from './textBox';
+export * from './tile';

@@ -1,0 +1,73 @@
+import Flatbush from 'flatbush';
+import type { Bounds } from '../geometry';
+import type { Coord, EntityStyle, ShapeOf, SymbolId } from '../model';
+import { readArrays, type TileArrays } from './layout';
+
+export interface PackedTile {
+  geometry: Uint8Array;
+  /** The tile's styles, then each entity's details, as JSON values laid end to end. */
+  details: string;
+  bounds: Bounds;
+}
+
+export type TileStyle = EntityStyle & { symbolId?: SymbolId };
+
+export interface EntityDetails extends Partial<
+  Pick<ShapeOf<'text'>['geometry'], 'rotation' | 'align' | 'anchor'>
+> {
+  id: string;
+  pointId?: string;
+  code?: string;
+  text?: string;
+  /** The value of the attribute that the layer labels with. */
+  attribute?: string;
+}
+
+/** Nearby entities of one layer, packed for drawing and snapping. It never changes. */
+export class Tile {
+  readonly arrays: TileArrays;
+  readonly index: Flatbush;
+  readonly bounds: Bounds;
+  readonly styles: TileStyle[];
+  readonly byteSize: number;
+  private readonly details: string;
+
+  constructor(
+    readonly layerId: string,
+    { geometry, details, bounds }: PackedTile,
+  ) {
+    this.arrays = readArrays(geometry);
+    const { index, firstDetail } = this.arrays;
+    this.index = Flatbush.from(index.buffer as ArrayBuffer, index.byteOffset);
+    this.bounds = bounds;
+    this.styles = JSON.parse(details.slice(0, firstDetail[0]));
+    this.byteSize = geometry.length + details.length;
+    this.details = details;
+  }
+
+  get entityCount(): number {
+    return this.arrays.kinds.length;
+  }
+
+  entitiesIn(bounds: Bounds): number[] {
+    return this.index.search(bounds[0], bounds[1], bounds[2], bounds[3]);
+  }
+
+  detailsOf(entity: number): EntityDetails {
+    const { firstDetail } = this.arrays;
+    return JSON.parse(this.details.slice(firstDetail[entity], firstDetail[entity + 1]));
+  }
+
+  /** The stored coordinate, bit for bit. */
+  coordAt(vertex: number): Coord {
+    const { coords, heights } = this.arrays;
+    const height = heights.length > 0 ? heights[vertex] : NaN;
+    const e = coords[2 * vertex];
+    const n = coords[2 * vertex + 1];
+    return Number.isNaN(height) ? [e, n] : [e, n, height];
+  }
+
+  firstVertexOf(entity: number): number {
+    return this.arrays.firstVertex[this.arrays.firstPath[entity]];
+  }
+}
