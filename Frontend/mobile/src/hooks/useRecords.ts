@@ -1,0 +1,34 @@
+import type { Feature } from '@cad-gis-field/core/editing';
+import type { PointRecord, StakeoutResult } from '@cad-gis-field/core/model';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  localDatabase,
+  readFeatures,
+  readPoints,
+  readProjectSummaries,
+  readStakeoutResults,
+  type ProjectSummary,
+} from '@/services/storage';
+import { queryKeys } from '@/store/queryClient';
+
+export const useProjects = (): UseQueryResult<ProjectSummary[]> =>
+  useQuery({ queryKey: queryKeys.projects, queryFn: () => readProjectSummaries(localDatabase) });
+
+export const usePoints = (projectId: string): UseQueryResult<PointRecord[]> =>
+  useQuery({
+    queryKey: queryKeys.points(projectId),
+    queryFn: () => readPoints(localDatabase, projectId),
+  });
+
+export const useStakeoutResults = (projectId: string): UseQueryResult<StakeoutResult[]> =>
+  useQuery({
+    queryKey: queryKeys.stakeoutResults(projectId),
+    queryFn: () => readStakeoutResults(localDatabase, projectId),
+  });
+
+export const useFeatures = (ids: string[]): UseQueryResult<Feature[]> =>
+  useQuery({
+    queryKey: [...queryKeys.features, ids],
+    queryFn: () => readFeatures(localDatabase, ids),
+    gcTime: 0,
+  });

@@ -1,0 +1,99 @@
+import { defineProblems, Problem } from '@cad-gis-field/core/problems';
+import { MIGRATIONS } from './migrations';
+
+type SqlValue = string | number | null | Uint8Array;
+
+/** The part of expo-sqlite's connection that works on phones and in the browser alike. */
+export interface Sql {
+  execAsync(source: string): Promise<void>;
+  runAsync(source: string, params: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
+}
+
+const problem = defineProblems('storage', {
+  newer: 'Your projects were saved by a newer version of the app. Update the app to open them.',
+  cannotOpen:
+    'The storage on this device could not be opened. In a browser, close other tabs of this app and reload. ({{reason}})',
+  writeFailed:
+    'This could not be saved; everything saved earlier is safe. Check that the device has free space. ({{reason}})',
+});
+
+const reasonOf = (error: unknown): string =>
+  error instanceof Error ? error.message : String(error);
+
+async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
+  await sql.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await sql.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has rolled back by itself, and the first error is the one to tell.
+    await sql.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function migrate(sql: Sql): Promise<void> {
+  const [{ user_version: version }] = await sql.getAllAsync<{ user_version: number }>(
+    'PRAGMA user_version',
+    [],
+  );
+  if (version > MIGRATIONS.length) throw problem('newer');
+  await sql.execAsync('PRAGMA synchronous = FULL; PRAGMA cache_size = -65536');
+  if (version === MIGRATIONS.length) return;
+  await inTransaction(sql, () =>
+    sql.execAsync(
+      `${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length}`,
+    ),
+  );
+}
+
+/** Tells SQLite's own failures apart from whatever else stops a transaction. */
+function reportingFailedWrites(sql: Sql): Sql {
+  const failed = (error: unknown): never => {
+    throw problem('writeFailed', { reason: reasonOf(error) });
+  };
+  return {
+    execAsync: (source) => sql.execAsync(source).catch(failed),
+    runAsync: (source, params) => sql.runAsync(source, params).catch(failed),
+    getAllAsync: <Row>(source: string, params: SqlValue[]) =>
+      sql.getAllAsync<Row>(source, params).catch(failed),
+  };
+}
+
+/**
+ * One connection, used by one caller at a time, so that nobody reads a half-made change. Work
+ * given to it must not wait on the database again.
+ */
+export class Database {
+  private connection: Promise<Sql> | undefined;
+  private queue: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly connect: () => Promise<Sql>) {}
+
+  read<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    const turn = this.queue.then(() => (this.connection ??= this.open())).then(work);
+    this.queue = turn.catch(() => undefined);
+    return turn;
+  }
+
+  /** Resolves only once the work is on disk. Where it rejects, nothing has changed. */
+  write<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    return this.read((connection) => {
+      const sql = reportingFailedWrites(connection);
+      return inTransaction(sql, () => work(sql));
+    });
+  }
+
+  private async open(): Promise<Sql> {
+    try {
+      const sql = await this.connect();
+      await migrate(sql);
+      return sql;
+    } catch (error) {
+      this.connection = undefined;
+      throw error instanceof Problem ? error : problem('cannotOpen', { reason: reasonOf(error) });
+    }
+  }
+}

@@ -1,0 +1,26 @@
+import type { Feature } from '@cad-gis-field/core/editing';
+import type { Database } from './database';
+import { selectJson } from './recordTables';
+
+/** Selects each entity with its point record, as the JSON of a `Feature`. */
+export const FEATURE_JSON = `SELECT '{"entity":' || entities.data
+    || coalesce(',"point":' || points.data, '') || '}' AS data
+  FROM entities LEFT JOIN points ON points.id = entities.id`;
+
+const IDS_PER_READ = 2000;
+
+/** The live features among `ids`, in that order. */
+export async function readFeatures(database: Database, ids: string[]): Promise<Feature[]> {
+  const byId = new Map<string, Feature>();
+  for (let start = 0; start < ids.length; start += IDS_PER_READ) {
+    const features = await database.read((sql) =>
+      selectJson<Feature>(
+        sql,
+        `${FEATURE_JSON} WHERE entities.id IN (SELECT value FROM json_each(?)) AND +entities.deleted = 0`,
+        [JSON.stringify(ids.slice(start, start + IDS_PER_READ))],
+      ),
+    );
+    for (const feature of features) byId.set(feature.entity.id, feature);
+  }
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}

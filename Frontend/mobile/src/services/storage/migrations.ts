@@ -1,0 +1,47 @@
+/**
+ * Step `i` takes the database from version `i` to `i + 1`. A released step never changes.
+ *
+ * A record lives whole in `data`, as JSON, which keeps every digit of a coordinate. The other
+ * columns are copies to search on.
+ */
+export const MIGRATIONS = [
+  `
+  CREATE TABLE projects (
+    id TEXT PRIMARY KEY, project_id TEXT NOT NULL, deleted INTEGER NOT NULL, data TEXT NOT NULL
+  );
+  CREATE TABLE layers (
+    id TEXT PRIMARY KEY, project_id TEXT NOT NULL, deleted INTEGER NOT NULL, data TEXT NOT NULL
+  );
+  CREATE INDEX layers_by_project ON layers (project_id);
+  CREATE TABLE entities (
+    id TEXT PRIMARY KEY, project_id TEXT NOT NULL, deleted INTEGER NOT NULL,
+    layer_id TEXT NOT NULL, cell INTEGER NOT NULL, weight INTEGER NOT NULL, data TEXT NOT NULL
+  );
+  CREATE INDEX entities_by_cell ON entities (layer_id, cell, weight) WHERE deleted = 0;
+  CREATE TABLE points (
+    id TEXT PRIMARY KEY, project_id TEXT NOT NULL, deleted INTEGER NOT NULL,
+    series TEXT, number INTEGER, data TEXT NOT NULL
+  );
+  CREATE INDEX points_by_project ON points (project_id) WHERE deleted = 0;
+  CREATE INDEX points_by_number ON points (project_id, series, number) WHERE deleted = 0;
+  CREATE TABLE stakeout_results (
+    id TEXT PRIMARY KEY, project_id TEXT NOT NULL, deleted INTEGER NOT NULL, data TEXT NOT NULL
+  );
+  CREATE INDEX stakeout_results_by_project ON stakeout_results (project_id);
+  CREATE TABLE import_jobs (id TEXT PRIMARY KEY, project_id TEXT, data TEXT NOT NULL);
+
+  CREATE TABLE personal_state (
+    project_id TEXT NOT NULL, key TEXT NOT NULL, data TEXT NOT NULL, PRIMARY KEY (project_id, key)
+  );
+
+  CREATE TABLE tiles (
+    id INTEGER PRIMARY KEY, project_id TEXT NOT NULL, layer_id TEXT NOT NULL,
+    first_cell REAL NOT NULL, entity_count INTEGER NOT NULL, format INTEGER NOT NULL, bounds TEXT,
+    UNIQUE (layer_id, first_cell)
+  );
+  CREATE INDEX tiles_by_format ON tiles (project_id, format);
+  CREATE TABLE tile_contents (
+    id INTEGER PRIMARY KEY, geometry BLOB NOT NULL, details TEXT NOT NULL
+  );
+  `,
+];

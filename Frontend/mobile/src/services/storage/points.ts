@@ -1,0 +1,56 @@
+import { pointIdAfter, pointNumberOf } from '@cad-gis-field/core/editing';
+import type { PointRecord, StakeoutResult } from '@cad-gis-field/core/model';
+import type { Database } from './database';
+import { selectJson, selectLive } from './recordTables';
+
+const POINTS_PER_READ = 5000;
+const LIVE = 'FROM points WHERE project_id = ? AND deleted = 0';
+
+/** In the order they were added. Read in pages, so that a long list does not stall the screen. */
+export function readPoints(database: Database, projectId: string): Promise<PointRecord[]> {
+  return database.read(async (sql) => {
+    const points: PointRecord[] = [];
+    for (let after = 0; ;) {
+      const page = await selectJson<[number, PointRecord]>(
+        sql,
+        `SELECT '[' || rowid || ',' || data || ']' AS data ${LIVE} AND rowid > ?
+         ORDER BY rowid LIMIT ${POINTS_PER_READ}`,
+        [projectId, after],
+      );
+      for (const [, point] of page) points.push(point);
+      if (page.length < POINTS_PER_READ) return points;
+      after = page[page.length - 1][0];
+    }
+  });
+}
+
+/**
+ * What a new point is called: a free ID in the series of the last point added, and that point's
+ * code unless it came from a file.
+ */
+export function readNextPoint(
+  database: Database,
+  projectId: string,
+): Promise<Pick<PointRecord, 'pointId' | 'code'>> {
+  return database.read(async (sql) => {
+    const [last]: (PointRecord | undefined)[] = await selectJson<PointRecord>(
+      sql,
+      `SELECT data ${LIVE} ORDER BY rowid DESC LIMIT 1`,
+      [projectId],
+    );
+    const [highest]: (PointRecord | undefined)[] = await selectJson<PointRecord>(
+      sql,
+      `SELECT data ${LIVE} AND series = ? ORDER BY number DESC LIMIT 1`,
+      [projectId, pointNumberOf(last?.pointId ?? '')?.series ?? ''],
+    );
+    const code = last && last.source !== 'imported' ? last.code : '';
+    return { pointId: pointIdAfter(highest?.pointId), code };
+  });
+}
+
+/** Oldest first. */
+export const readStakeoutResults = (
+  database: Database,
+  projectId: string,
+): Promise<StakeoutResult[]> =>
+  database.read((sql) => selectLive(sql, 'stakeoutResults', projectId));

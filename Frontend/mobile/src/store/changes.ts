@@ -1,0 +1,137 @@
+import {
+  addDefaultLayer,
+  addLayer,
+  addProject,
+  derivedId,
+  updated,
+  type Change,
+  type NewLayer,
+} from '@cad-gis-field/core/editing';
+import type { Grid, PointRecord } from '@cad-gis-field/core/model';
+import { v4 as randomUuid } from 'uuid';
+import {
+  commitChange,
+  eraseProject,
+  localDatabase,
+  readLayers,
+  readRecord,
+  type Alongside,
+  type Batches,
+} from '@/services/storage';
+import { remember } from './historyStore';
+import { closeProject, isOpen, refreshTiles, reloadOpenProject } from './projectStore';
+import { queryClient, queryKeys } from './queryClient';
+
+export const newId = (): string => randomUuid();
+
+const invalidate = (queryKey: readonly string[]): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey });
+
+/** Applies a change to the cached point list, which may be too long to read again on every edit. */
+function patchPoints(projectId: string, change: Change): void {
+  const updatedAt = new Date().toISOString();
+  const edits = change.filter((edit) => edit.table === 'points');
+  if (edits.length === 0) return;
+  queryClient.setQueryData<PointRecord[]>(queryKeys.points(projectId), (cached) => {
+    if (!cached) return undefined;
+    const points = new Map(cached.map((point) => [point.id, point]));
+    for (const { after } of edits) {
+      if (after.deleted) points.delete(after.id);
+      else points.set(after.id, { ...after, updatedAt });
+    }
+    return [...points.values()];
+  });
+}
+
+/** Stores a change and shows it everywhere, without a step in the undo history. */
+export async function applyChange(
+  projectId: string,
+  change: Change,
+  alongside?: Alongside,
+): Promise<void> {
+  await commitChange(localDatabase, projectId, [change], alongside);
+  const tables = new Set(change.map((edit) => edit.table));
+  patchPoints(projectId, change);
+  if (isOpen(projectId)) {
+    if (tables.has('projects') || tables.has('layers')) await reloadOpenProject(projectId);
+    if (tables.has('entities') || tables.has('layers')) await refreshTiles();
+  }
+  if (tables.has('stakeoutResults')) await invalidate(queryKeys.stakeoutResults(projectId));
+  if (tables.has('entities')) await invalidate(queryKeys.features);
+  await invalidate(queryKeys.projects);
+}
+
+/** Resolves once the change is on disk and on screen. Where it rejects, nothing has changed. */
+export async function commit(
+  projectId: string,
+  change: Change,
+  alongside?: Alongside,
+): Promise<void> {
+  if (change.length === 0) return;
+  await applyChange(projectId, change, alongside);
+  remember(projectId, change);
+}
+
+/** Beyond this many edits a change is not kept in memory, and so cannot be undone. */
+const UNDOABLE_EDITS = 50_000;
+
+/** Stores a large change, such as an import, in one transaction. Its tiles are packed afterwards. */
+export async function commitBatches(
+  projectId: string,
+  batches: Batches,
+  alongside?: Alongside,
+): Promise<void> {
+  let change: Change | undefined = [];
+  async function* noted(): AsyncGenerator<Change> {
+    for await (const batch of batches) {
+      const fits = change && change.length + batch.length <= UNDOABLE_EDITS;
+      change = fits ? change?.concat(batch) : undefined;
+      yield batch;
+    }
+  }
+  await commitChange(localDatabase, projectId, noted(), alongside);
+  if (change) remember(projectId, change);
+  if (isOpen(projectId)) {
+    await reloadOpenProject(projectId);
+    void refreshTiles();
+  }
+  void queryClient.invalidateQueries();
+}
+
+/** Gives the new project's id. */
+export async function createProject(name: string, grid: Grid, layerName: string): Promise<string> {
+  const id = newId();
+  const createdAt = new Date().toISOString();
+  await applyChange(id, [
+    addProject({ id, name, createdAt }, grid),
+    addDefaultLayer(id, layerName),
+  ]);
+  return id;
+}
+
+export async function deleteProject(projectId: string): Promise<void> {
+  await eraseProject(localDatabase, projectId);
+  if (isOpen(projectId)) closeProject();
+  await invalidate(queryKeys.projects);
+}
+
+/**
+ * A layer that the app keeps for one purpose, such as measured points, with the edits that make
+ * it where it is missing.
+ */
+export async function layerForPurpose(
+  projectId: string,
+  purpose: string,
+  look: Pick<NewLayer, 'name' | 'color' | 'style'>,
+): Promise<{ layerId: string; edits: Change }> {
+  const layerId = derivedId(projectId, purpose);
+  const stored = await readRecord(localDatabase, 'layers', layerId);
+  if (stored) {
+    return {
+      layerId,
+      edits: stored.deleted ? [updated('layers', stored, { deleted: false })] : [],
+    };
+  }
+  const [top] = await readLayers(localDatabase, projectId);
+  return { layerId, edits: [addLayer({ ...look, id: layerId, projectId, order: top.order - 1 })] };
+}
