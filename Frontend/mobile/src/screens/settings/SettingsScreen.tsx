@@ -1,8 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { Screen } from '@/components';
+import { ToleranceSection } from './ToleranceSection';
+import { UnitsSection } from './UnitsSection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('common.screens.Settings')} />;
+  return (
+    <Screen title={t('common.screens.Settings')}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
+        <UnitsSection />
+        <ToleranceSection />
+      </ScrollView>
+    </Screen>
+  );
 }
