@@ -1,0 +1,3 @@
+export * from './fix';
+export * from './north';
+export * from './pipeline';
