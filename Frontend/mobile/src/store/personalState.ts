@@ -1,9 +1,6 @@
 import { z } from 'zod';
+import { layerChoiceFields } from './layerChoices';
 
 /** What a device remembers about a project for itself. Each field is stored on its own. */
-export const personalStateSchema = z.object({
-  activeLayerId: z.string().optional(),
-  /** By layer id, where it differs from the shared default. */
-  visibility: z.record(z.string(), z.boolean()).default({}),
-});
+export const personalStateSchema = z.object({ ...layerChoiceFields });
 export type PersonalState = z.infer<typeof personalStateSchema>;
