@@ -14,6 +14,7 @@ const VARIANTS = {
   },
   light: { box: 'bg-white active:bg-primary-tint', ink: colors.primary.deep },
   quiet: { box: 'active:bg-primary-tint', ink: colors.primary.deep },
+  caution: { box: 'bg-danger-wash active:bg-rule', ink: colors.danger.deep },
   success: { box: 'bg-success active:bg-success-deep', ink: colors.white },
   danger: { box: 'bg-danger active:bg-danger-deep', ink: colors.white },
 };

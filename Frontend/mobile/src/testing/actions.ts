@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 /** Waits for the button with this accessible name, and presses it. */
 export async function press(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 /** Waits for the field with this label, and replaces its text. */

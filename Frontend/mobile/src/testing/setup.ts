@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -8,6 +8,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('expo-sqlite', () => require('@/services/storage/testing/expoSqlite'));
 
 // Nothing is laid out under Jest, so FlashList is told the size of a phone and of a row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -24,3 +26,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Each test starts as a fresh install.
+afterEach(async () => {
+  const { localDatabase, readProjectSummaries } = require('@/services/storage');
+  const { queryClient } = require('@/store/queryClient');
+  const { deleteProject } = require('@/store/changes');
+  const { cancelDialog } = require('@/store/dialogStore');
+  cleanup();
+  while (cancelDialog());
+  require('@/store/toastStore').dismissToast();
+  for (const { project } of await readProjectSummaries(localDatabase))
+    await deleteProject(project.id);
+  queryClient.clear();
+});

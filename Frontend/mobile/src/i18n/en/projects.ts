@@ -1,1 +1,48 @@
-export const projects = {} as const;
+export const projects = {
+  search: 'Search projects',
+  add: 'Add a project',
+  create: 'Create',
+  import: 'Import',
+  empty: 'No projects yet',
+  emptyHint: 'Start a drawing from scratch, or bring in a point list or a CAD file.',
+  noMatch: 'No project matches',
+  noMatchHint: 'Try part of a name, an EPSG code or an attribute.',
+  summary_one: 'EPSG:{{epsg}} · {{count, number}} entity',
+  summary_other: 'EPSG:{{epsg}} · {{count, number}} entities',
+  owner: 'Owner',
+  sync: {
+    local: 'On device',
+    synced: 'Synced',
+    pending: 'Pending',
+    conflict: 'Conflict',
+    offline: 'Offline',
+  },
+  name: 'Name',
+  namePlaceholder: 'Site, lot or job number',
+  nameMissing: 'Give the project a name.',
+  defaultLayer: 'Drawing',
+  new: {
+    crsMissing: 'Choose the system that your coordinates are in.',
+    units: 'Unit',
+    internationalFoot: 'International foot (ft)',
+    unitOption: '{{name}} ({{symbol}})',
+    otherUnit:
+      'This system’s own unit is the {{own}}, so the project’s figures will differ from published coordinates.',
+    fixed: 'The coordinate system and unit stay with the project.',
+    submit: 'Create project',
+  },
+  details: {
+    title: 'Project details',
+    open: 'Details of {{name}}',
+    units: 'Unit',
+    shift: 'Datum shift',
+    created: 'Created',
+  },
+  delete: {
+    action: 'Delete project',
+    title: 'Delete “{{name}}”?',
+    message:
+      'Its drawing, points and stakeout results exist only on this device. This cannot be undone.',
+    done: 'Deleted “{{name}}”',
+  },
+} as const;

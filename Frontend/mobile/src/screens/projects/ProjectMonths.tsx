@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Accordion, CountDisc, SPEED_DIAL_CLEARANCE } from '@/components';
+import { monthText } from '@/i18n/dateText';
+import type { ProjectSummary } from '@/services/storage';
+import { ProjectCard } from './ProjectCard';
+import { listByMonth } from './projectList';
+
+interface Props {
+  summaries: ProjectSummary[];
+  /** Otherwise only the newest month starts open. */
+  allOpen: boolean;
+  onOpen: (projectId: string) => void;
+  onDetails: (projectId: string) => void;
+}
+
+export function ProjectMonths({ summaries, allOpen, onOpen, onDetails }: Props): ReactElement {
+  const [chosen, setChosen] = useState<Partial<Record<string, boolean>>>({});
+  const items = listByMonth(
+    summaries,
+    (month, position) => chosen[month] ?? (allOpen || position === 0),
+  );
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingTop: 12, paddingBottom: SPEED_DIAL_CLEARANCE }}
+      renderItem={({ item }) => (
+        <View className="px-4 pb-2">
+          {item.type === 'month' ? (
+            <Accordion
+              title={monthText(item.date)}
+              leading={<CountDisc count={item.count} />}
+              open={item.open}
+              onToggle={() => setChosen({ ...chosen, [item.key]: !item.open })}
+            />
+          ) : (
+            <ProjectCard
+              summary={item.summary}
+              onOpen={() => onOpen(item.key)}
+              onDetails={() => onDetails(item.key)}
+            />
+          )}
+        </View>
+      )}
+    />
+  );
+}

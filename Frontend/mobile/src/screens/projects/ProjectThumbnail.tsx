@@ -1,0 +1,36 @@
+import type { Project } from '@cad-gis-field/core/model';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Icon } from '@/components';
+import { localDatabase } from '@/services/storage';
+import { readEntitySample } from '@/services/storage/entitySample';
+import { colors } from '@/theme';
+import { sketchOf } from './sketch';
+
+const SIZE = 52;
+
+export function ProjectThumbnail({ project }: { project: Project }): ReactElement {
+  const { data: sketch } = useQuery({
+    queryKey: ['sketch', project.id, project.updatedAt],
+    queryFn: async () => sketchOf(await readEntitySample(localDatabase, project.id), SIZE),
+  });
+
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-lg border border-rule bg-tray"
+      style={{ width: SIZE + 2, height: SIZE + 2 }}
+    >
+      {sketch?.lines || sketch?.dots ? (
+        <Svg width={SIZE} height={SIZE} fill="none" strokeLinecap="round" strokeLinejoin="round">
+          <Path d={sketch.lines} stroke={colors.ink.soft} strokeWidth={0.8} />
+          <Path d={sketch.dots} stroke={colors.primary.DEFAULT} strokeWidth={2.5} />
+        </Svg>
+      ) : (
+        <Icon name="map-outline" color={colors.outline} />
+      )}
+    </View>
+  );
+}
