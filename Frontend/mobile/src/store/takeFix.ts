@@ -1,0 +1,68 @@
+import { isPoor, type Position } from '@cad-gis-field/core/position';
+import { i18n } from '@/i18n';
+import { poorAccuracyText, statusHint } from '@/i18n/positionText';
+import { deviceLocation } from '@/services/position';
+import { storeShift } from './datumShift';
+import { confirm } from './dialogStore';
+import { readLivePosition } from './livePosition';
+import { checkFixAge, requestPosition } from './positionStore';
+import { useProjectStore } from './projectStore';
+import { showProblem, showToast } from './toastStore';
+
+/** Opens the system's settings or, in a browser, says where they are. */
+export async function openLocationSettings(): Promise<void> {
+  if (deviceLocation.openSettings) return deviceLocation.openSettings().catch(showProblem);
+  const again = await confirm({
+    title: i18n.t('position.browserSettings.title'),
+    message: i18n.t('position.browserSettings.message'),
+    confirmLabel: i18n.t('common.retry'),
+  });
+  if (again) await requestPosition();
+}
+
+/**
+ * Says whether there is a live position. Where there is none, it asks for permission or tells
+ * the user why. For any control that needs the position.
+ */
+export async function askForPosition(): Promise<boolean> {
+  checkFixAge();
+  if (readLivePosition().status === 'not-asked') await requestPosition();
+  const live = readLivePosition();
+  if (live.status === 'live') return true;
+  const settings = {
+    label: i18n.t('position.openSettings'),
+    onPress: () => void openLocationSettings(),
+  };
+  showToast(statusHint(live), {
+    tone: live.status === 'waiting' ? 'info' : 'error',
+    action: live.status === 'denied' ? settings : undefined,
+  });
+  return false;
+}
+
+/**
+ * The position at the moment of the press, fit to be stored: never a stale one, and a poor one
+ * only once the user has agreed. Otherwise undefined, and the user has been told why.
+ */
+export async function takeFix(): Promise<Position | undefined> {
+  checkFixAge();
+  const { status, position } = readLivePosition();
+  const { project } = useProjectStore.getState();
+  if (status !== 'live' || !position || !project) {
+    await askForPosition();
+    return undefined;
+  }
+  if (isPoor(position.accuracyM)) {
+    const agreed = await confirm({
+      title: i18n.t('position.poor.title'),
+      message: poorAccuracyText(position, project),
+      confirmLabel: i18n.t('position.poor.confirm'),
+    });
+    if (!agreed) return undefined;
+  }
+  // Beyond the system's area the first stored position, not the first fix, settles the shift.
+  if (!project.shift && position.outsideArea) {
+    await storeShift(project, position.observation.shift).catch(showProblem);
+  }
+  return position;
+}
