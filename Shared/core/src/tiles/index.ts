@@ -3,3 +3,5 @@ export { KIND, TILE_FORMAT, type TileArrays } from './layout';
 export * from './packTile';
 export * from './textBox';
 export * from './tile';
+export * from './nearby';
+export { runsIn, type Run } from './runs';

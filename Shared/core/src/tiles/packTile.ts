@@ -24,6 +24,7 @@ function detailsOf({ entity, point }: Feature, labelAttribute: string | undefine
   }
   const labelled = labelAttribute !== undefined && Object.hasOwn(attributes, labelAttribute);
   const attribute = labelled ? attributes[labelAttribute] : undefined;
+  if (entity.type === 'arc') return { id, attribute, through: entity.geometry.through };
   return { id, pointId: point?.pointId, code: point?.code || undefined, attribute };
 }
 

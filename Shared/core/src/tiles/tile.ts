@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import type { Bounds } from '../geometry';
-import type { Coord, EntityStyle, ShapeOf, SymbolId } from '../model';
+import type { Coord, EntityStyle, Path, ShapeOf, SymbolId } from '../model';
 import { readArrays, type TileArrays } from './layout';
 
 export interface PackedTile {
@@ -21,6 +21,8 @@ export interface EntityDetails extends Partial<
   text?: string;
   /** The value of the attribute that the layer labels with. */
   attribute?: string;
+  /** The middle of the three points that define an arc. */
+  through?: Coord;
 }
 
 /** Nearby entities of one layer, packed for drawing and snapping. It never changes. */
@@ -65,6 +67,18 @@ export class Tile {
     const e = coords[2 * vertex];
     const n = coords[2 * vertex + 1];
     return Number.isNaN(height) ? [e, n] : [e, n, height];
+  }
+
+  /** An entity's lines or rings, unpacked. */
+  pathsOf(entity: number): Path[] {
+    const { firstPath, firstVertex, bulges } = this.arrays;
+    const paths: Path[] = [];
+    for (let path = firstPath[entity]; path < firstPath[entity + 1]; path++) {
+      const [start, end] = [firstVertex[path], firstVertex[path + 1]];
+      const vertices = Array.from({ length: end - start }, (_, i) => this.coordAt(start + i));
+      paths.push({ vertices, bulges: Array.from(bulges.subarray(start, end)) });
+    }
+    return paths;
   }
 
   firstVertexOf(entity: number): number {

@@ -1,0 +1,4 @@
+export * from './findSnap';
+export * from './rivals';
+export * from './settings';
+export * from './snap';
