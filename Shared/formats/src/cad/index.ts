@@ -1,0 +1,6 @@
+export * from './appearance';
+export { sweepBetween } from './conics';
+export * from './drawing';
+export { readDrawing } from './readDrawing';
+export * from './textCodes';
+export * from './transform';

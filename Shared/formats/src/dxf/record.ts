@@ -1,0 +1,78 @@
+import type { Coord } from '@cad-gis-field/core/model';
+import { unescapeCharacters } from '../cad';
+
+/** The groups from one code 0 to the next: an entity, a table entry or an object. */
+export class DxfRecord {
+  /** The first value that should have been a number and is not. */
+  fault?: { line: number; text: string } = undefined;
+
+  constructor(
+    readonly type: string,
+    readonly codes: number[] = [],
+    readonly values: (number | string)[] = [],
+  ) {}
+
+  number(code: number): number | undefined {
+    const index = this.codes.indexOf(code);
+    return index < 0 ? undefined : (this.values[index] as number);
+  }
+
+  text(code: number): string | undefined {
+    const index = this.codes.indexOf(code);
+    return index < 0 ? undefined : (this.values[index] as string);
+  }
+
+  name(code: number): string {
+    return unescapeCharacters(this.text(code) ?? '');
+  }
+
+  /** The point whose x has this code. Its y and z have the codes 10 and 20 higher. */
+  point(code: number): Coord | undefined {
+    const x = this.number(code);
+    const y = this.number(code + 10);
+    if (x === undefined || y === undefined) return undefined;
+    const z = this.number(code + 20);
+    return z === undefined ? [x, y] : [x, y, z];
+  }
+
+  all<Value extends number | string>(...codes: number[]): Value[] {
+    return this.values.filter((_, index) => codes.includes(this.codes[index])) as Value[];
+  }
+
+  /** Every point with this code, or none if one of them lacks its y. */
+  points(code: number): Coord[] {
+    const { codes } = this;
+    const values = this.values as number[];
+    const points: Coord[] = [];
+    for (let at = codes.indexOf(code); at >= 0; at = codes.indexOf(code, at + 2)) {
+      if (codes[at + 1] !== code + 10) return [];
+      const hasZ = codes[at + 2] === code + 20;
+      points.push(
+        hasZ ? [values[at], values[at + 1], values[at + 2]] : [values[at], values[at + 1]],
+      );
+    }
+    // The copy has no spare capacity, which adds up over a whole town.
+    return points.slice();
+  }
+
+  /** The groups ahead of the first that has one of these codes. */
+  before(...codes: number[]): DxfRecord {
+    const ends = codes.map((code) => this.codes.indexOf(code)).filter((index) => index >= 0);
+    return ends.length === 0 ? this : this.part(0, Math.min(...ends));
+  }
+
+  /** A part for each group with this code, running up to the next. */
+  split(code: number): DxfRecord[] {
+    const parts: DxfRecord[] = [];
+    for (let start = this.codes.indexOf(code); start >= 0;) {
+      const next = this.codes.indexOf(code, start + 1);
+      parts.push(this.part(start, next < 0 ? undefined : next));
+      start = next;
+    }
+    return parts;
+  }
+
+  private part(start: number, end: number | undefined): DxfRecord {
+    return new DxfRecord(this.type, this.codes.slice(start, end), this.values.slice(start, end));
+  }
+}

@@ -1,0 +1,51 @@
+import { emptyBounds, includeShape } from '@cad-gis-field/core/geometry';
+import { sourceOfBytes } from '../../reader';
+import { dxfReader } from '..';
+
+/** Groups are written flat: a code, its value, the next code, and so on. */
+export const section = (name, ...groups) => [0, 'SECTION', 2, name, groups, 0, 'ENDSEC'];
+export const header = (...groups) => section('HEADER', groups);
+export const inUnit = (code) => header(9, '$INSUNITS', 70, code);
+export const entities = (...groups) => section('ENTITIES', groups);
+export const blocks = (...groups) => section('BLOCKS', groups);
+export const block = (name, ...groups) => [0, 'BLOCK', 2, name, groups, 0, 'ENDBLK'];
+export const layer = (name, ...groups) => [0, 'LAYER', 2, name, groups];
+export const tables = (...groups) => section('TABLES', 0, 'TABLE', groups, 0, 'ENDTAB');
+
+export const at = (code, ...coord) => coord.map((value, axis) => [code + 10 * axis, value]);
+export const point = (x, y, ...groups) => [0, 'POINT', at(10, x, y), groups];
+export const line = (from, to, ...groups) => [0, 'LINE', at(10, ...from), at(11, ...to), groups];
+export const insert = (name, where, ...groups) => [0, 'INSERT', 2, name, at(10, ...where), groups];
+export const text = (words, ...groups) => [0, 'TEXT', at(10, 0, 0), 40, 2, 1, words, groups];
+
+/** Each vertex is `[x, y]` or `[x, y, bulge]`. */
+export const bulged = (vertices) =>
+  vertices.map(([x, y, bulge]) => [at(10, x, y), bulge ? [42, bulge] : []]);
+export const polyline = (vertices, ...groups) => [0, 'LWPOLYLINE', groups, bulged(vertices)];
+export const rectangle = (x, y, width, height) => [
+  [x, y],
+  [x + width, y],
+  [x + width, y + height],
+  [x, y + height],
+];
+
+export const dxfText = (...groups) => `${[groups, 0, 'EOF'].flat(Infinity).join('\n')}\n`;
+
+export const readBytes = (bytes, answers = {}, pace = async () => {}) =>
+  dxfReader.read(sourceOfBytes(new Uint8Array(bytes)), answers, pace);
+
+export const read = (...groups) => readBytes(Buffer.from(dxfText(groups)));
+
+export const entitiesOf = (reading) => reading.layers.flatMap((each) => each.entities);
+
+export const shapesIn = async (...groups) => entitiesOf(await read(groups));
+
+export const shapesOf = (...groups) => shapesIn(entities(groups));
+
+export function extentOf(shapes) {
+  const bounds = emptyBounds();
+  for (const shape of shapes) {
+    if (shape.type !== 'text' && !shape.annotation) includeShape(bounds, shape);
+  }
+  return bounds;
+}
