@@ -1,0 +1,66 @@
+import { toDegrees } from '@cad-gis-field/core/geometry';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useStore } from 'zustand';
+import { IconButton } from '@/components';
+import { colors } from '@/theme';
+import type { Camera } from './camera';
+import { visibleExtent } from './visibleExtent';
+
+function NorthNeedle({ camera }: { camera: Camera }): ReactElement {
+  const degrees = useStore(camera.seen, (seen) => Math.round(toDegrees(seen.view.rotation)));
+  return (
+    <View style={{ transform: [{ rotate: `${degrees}deg` }] }}>
+      <Svg width={36} height={36} viewBox="-18 -18 36 36" strokeLinejoin="round">
+        <Path d="M-3-8v-8l6 8v-8" fill="none" stroke={colors.danger.deep} strokeWidth={1.8} />
+        <Path d="M0-5L7 14 0 10-7 14Z" fill="none" stroke={colors.ink.DEFAULT} strokeWidth={1.4} />
+        <Path d="M0-5V10L-7 14Z" fill={colors.ink.DEFAULT} />
+      </Svg>
+    </View>
+  );
+}
+
+interface Props {
+  camera: Camera;
+  /** More round buttons, such as the one that goes to the position. */
+  children?: ReactNode;
+}
+
+/** North, zoom and fit, down the right edge under the thumb. They wrap on a short canvas. */
+export function CanvasControls({ camera, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute bottom-2 right-2 top-16 flex-wrap-reverse content-start justify-end gap-2"
+    >
+      <IconButton
+        variant="floating"
+        icon={() => <NorthNeedle camera={camera} />}
+        label={t('drawing.canvas.north')}
+        onPress={() => camera.resetNorth()}
+      />
+      {children}
+      <IconButton
+        variant="floating"
+        icon="scan-outline"
+        label={t('drawing.canvas.fit')}
+        onPress={() => camera.fit(visibleExtent())}
+      />
+      <IconButton
+        variant="floating"
+        icon="add"
+        label={t('drawing.canvas.zoomIn')}
+        onPress={() => camera.zoomBy(2)}
+      />
+      <IconButton
+        variant="floating"
+        icon="remove"
+        label={t('drawing.canvas.zoomOut')}
+        onPress={() => camera.zoomBy(0.5)}
+      />
+    </View>
+  );
+}

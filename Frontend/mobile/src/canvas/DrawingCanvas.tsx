@@ -1,0 +1,107 @@
+import canvasFont from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
+import { useIsFocused } from '@react-navigation/native';
+import { Canvas, createPicture, Skia, useTypeface } from '@shopify/react-native-skia';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { makeMutable } from 'react-native-reanimated';
+import type { Camera } from './camera';
+import { canvasGesture, type CanvasTouch } from './canvasGesture';
+import { FramePicture } from './FramePicture';
+import type { Mark } from './marks/mark';
+import { PackingStatus } from './PackingStatus';
+import { ScaleBar } from './ScaleBar';
+import type { Frame } from './scene/sceneRenderer';
+import { Studio } from './scene/studio';
+import { ScenePainter } from './scenePainter';
+
+interface Props {
+  camera: Camera;
+  /** Memoise these: a new array is recorded again. */
+  marks: Mark[];
+  onTouch?: (touch: CanvasTouch) => void;
+  /** A held finger or a mouse aims, and is reported to `onTouch`. Otherwise only taps are. */
+  aims?: boolean;
+  /** For a small map that the app moves by itself. */
+  fixed?: boolean;
+  /** Controls that float over the drawing. */
+  children?: ReactNode;
+}
+
+const WHEEL_PX_PER_DOUBLING = 250;
+
+/** The open project, on a Skia canvas that fills its parent. */
+export function DrawingCanvas({
+  camera,
+  marks,
+  onTouch,
+  aims = false,
+  fixed,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const typeface = useTypeface(canvasFont);
+  const focused = useIsFocused();
+  const [frames] = useState(() => {
+    const blank: Frame = { picture: createPicture(() => undefined), view: camera.view };
+    return { scene: makeMutable(blank), marks: makeMutable(blank) };
+  });
+
+  const [painter, setPainter] = useState<ScenePainter>();
+  useEffect(() => {
+    if (!typeface || !focused) return;
+    const started = new ScenePainter(
+      new Studio(Skia, typeface),
+      camera,
+      frames.scene,
+      frames.marks,
+    );
+    setPainter(started);
+    return () => started.stop();
+  }, [typeface, focused, camera, frames]);
+  useEffect(() => painter?.setMarks(marks), [painter, marks]);
+
+  const latestOnTouch = useRef(onTouch);
+  useEffect(() => {
+    latestOnTouch.current = onTouch;
+  });
+  const gesture = useMemo(
+    () => canvasGesture(camera, (touch) => latestOnTouch.current?.(touch), aims),
+    [camera, aims],
+  );
+
+  // Only a browser sends wheel events, and React Native's types leave them out.
+  const wheel = {
+    onWheel: ({ nativeEvent: event }: { nativeEvent: WheelEvent }) =>
+      camera.zoomBy(2 ** (-event.deltaY / WHEEL_PX_PER_DOUBLING), event.offsetX, event.offsetY),
+  };
+
+  return (
+    <View className="flex-1 overflow-hidden bg-white">
+      <GestureDetector gesture={gesture}>
+        <View
+          {...wheel}
+          accessible
+          role="img"
+          aria-label={t('drawing.canvas.label')}
+          collapsable={false}
+          pointerEvents={fixed ? 'none' : 'auto'}
+          style={StyleSheet.absoluteFill}
+          onLayout={({ nativeEvent: { layout } }) => camera.resize(layout.width, layout.height)}
+        >
+          {/* A covered canvas has no size in the browser, where Skia then fails to resize. */}
+          {focused && (
+            <Canvas style={{ flex: 1 }} colorSpace="srgb">
+              <FramePicture frame={frames.scene} live={camera.live} />
+              <FramePicture frame={frames.marks} live={camera.live} />
+            </Canvas>
+          )}
+        </View>
+      </GestureDetector>
+      <ScaleBar camera={camera} />
+      <PackingStatus />
+      {children}
+    </View>
+  );
+}

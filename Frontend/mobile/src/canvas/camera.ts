@@ -1,0 +1,66 @@
+import { isEmptyBounds, type Bounds } from '@cad-gis-field/core/geometry';
+import type { Coord } from '@cad-gis-field/core/model';
+import { useState } from 'react';
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import { createStore, type StoreApi } from 'zustand';
+import { fitted, pinched, type View } from './view';
+
+/** A screen some 20 units wide, for looking at one point. */
+const CLOSE_SCALE = 0.05;
+const FIRST_VIEW: View = { e: 0, n: 0, scale: 0.25, rotation: 0, width: 0, height: 0 };
+
+export type Viewpoint = Omit<View, 'width' | 'height'>;
+
+/** Where a canvas looks. Gestures move `live` on the UI thread, and report to `seen` as they go. */
+export class Camera {
+  readonly live: SharedValue<View>;
+  readonly seen: StoreApi<{ view: View; moving: boolean }>;
+  private whenSized: (() => void) | undefined;
+
+  constructor(viewpoint?: Viewpoint) {
+    const view = { ...FIRST_VIEW, ...viewpoint };
+    this.live = makeMutable(view);
+    this.seen = createStore(() => ({ view, moving: false }));
+  }
+
+  get view(): View {
+    return this.seen.getState().view;
+  }
+
+  readonly report = (view: View, moving: boolean): void => this.seen.setState({ view, moving });
+
+  resize(width: number, height: number): void {
+    // A covered screen has no size in the browser.
+    if (width === 0 || height === 0) return;
+    const waiting = this.whenSized;
+    this.whenSized = undefined;
+    this.show({ ...this.view, width, height });
+    waiting?.();
+  }
+
+  fit(bounds: Bounds, closestScale = CLOSE_SCALE): void {
+    if (isEmptyBounds(bounds)) return;
+    if (this.view.width === 0) this.whenSized = () => this.fit(bounds, closestScale);
+    else this.show(fitted(this.view, bounds, closestScale));
+  }
+
+  centreOn([e, n]: Coord): void {
+    this.show({ ...this.view, e, n });
+  }
+
+  zoomBy(zoom: number, x = this.view.width / 2, y = this.view.height / 2): void {
+    this.show(pinched(this.view, x, y, zoom, 0));
+  }
+
+  resetNorth(): void {
+    this.show({ ...this.view, rotation: 0 });
+  }
+
+  private show(view: View): void {
+    this.live.set(view);
+    this.report(view, false);
+  }
+}
+
+export const useCamera = (viewpoint?: Viewpoint): Camera =>
+  useState(() => new Camera(viewpoint))[0];

@@ -1,0 +1,7 @@
+export { useCamera, type Camera, type Viewpoint } from './camera';
+export { CanvasControls } from './CanvasControls';
+export type { CanvasTouch } from './canvasGesture';
+export { DrawingCanvas } from './DrawingCanvas';
+export type { Mark } from './marks/mark';
+export { groundBounds, toGround, toPixel, type View } from './view';
+export { visibleExtent } from './visibleExtent';

@@ -1,0 +1,108 @@
+import type { SharedValue } from 'react-native-reanimated';
+import { isLayerVisible, useProjectStore } from '@/store/projectStore';
+import { showProblem } from '@/store/toastStore';
+import type { Camera } from './camera';
+import type { Mark } from './marks/mark';
+import { recordMarks } from './marks/recordMarks';
+import { OVERSCAN_PX, SceneRenderer, type Frame } from './scene/sceneRenderer';
+import type { Studio } from './scene/studio';
+import { groundBounds, matrixBetween, type View } from './view';
+
+const SLICE_MS = 12;
+
+/** Whether a gesture has moved so far that the frame no longer serves. */
+function isOutrun(frame: View, view: View): boolean {
+  const [cos, , x, sin, , y] = matrixBetween(frame, view);
+  const zoom = Math.hypot(cos, sin);
+  return zoom > 1.6 || zoom < 0.8 || Math.hypot(x, y) > 0.6 * OVERSCAN_PX;
+}
+
+/** Keeps a canvas's two frames, the drawing and its marks, up with the camera and the project. */
+export class ScenePainter {
+  private readonly renderer: SceneRenderer;
+  private scene: Frame | undefined;
+  private marks: Mark[] = [];
+  private painting = false;
+  private outdated = false;
+  private stopped = false;
+  private readonly unsubscribes: (() => void)[];
+
+  constructor(
+    private readonly studio: Studio,
+    private readonly camera: Camera,
+    private readonly sceneFrame: SharedValue<Frame>,
+    private readonly marksFrame: SharedValue<Frame>,
+  ) {
+    this.renderer = new SceneRenderer(studio);
+    this.unsubscribes = [
+      camera.seen.subscribe(({ view, moving }) => {
+        if (!moving || !this.scene || isOutrun(this.scene.view, view)) this.repaint();
+      }),
+      useProjectStore.subscribe((now, before) => {
+        const changed =
+          now.tileRevision !== before.tileRevision ||
+          now.layers !== before.layers ||
+          now.personal.visibility !== before.personal.visibility;
+        if (changed) this.repaint();
+      }),
+    ];
+    this.repaint();
+  }
+
+  setMarks(marks: Mark[]): void {
+    this.marks = marks;
+    this.paintMarks();
+  }
+
+  stop(): void {
+    this.stopped = true;
+    for (const unsubscribe of this.unsubscribes) unsubscribe();
+    if (!this.painting) this.release();
+  }
+
+  private paintMarks(): void {
+    const { view } = this.camera;
+    if (this.stopped || view.width === 0) return;
+    this.marksFrame.set(recordMarks(this.studio, view, this.marks, this.scene));
+  }
+
+  private repaint(): void {
+    this.outdated = true;
+    if (this.painting) return;
+    this.painting = true;
+    this.paintScene()
+      .catch(showProblem)
+      .finally(() => {
+        this.painting = false;
+        if (this.stopped) this.release();
+        else if (this.outdated) this.repaint();
+      });
+  }
+
+  private async paintScene(): Promise<void> {
+    this.outdated = false;
+    const { view } = this.camera;
+    const { tiles, layers, personal, tileRevision, packing } = useProjectStore.getState();
+    if (!tiles || tileRevision === 0 || packing !== undefined || view.width === 0) return;
+    const visible = layers.filter((layer) => isLayerVisible(layer, personal));
+    const ids = new Set(visible.map((layer) => layer.id));
+    const inView = await tiles.load(groundBounds(view, OVERSCAN_PX), (id) => ids.has(id));
+
+    let sliceStart = performance.now();
+    const breathe = (): Promise<void> | undefined =>
+      performance.now() - sliceStart < SLICE_MS
+        ? undefined
+        : new Promise<void>((resume) => setTimeout(resume)).then(() => {
+            sliceStart = performance.now();
+          });
+    this.scene = await this.renderer.render(view, inView, visible, breathe);
+    if (this.stopped) return;
+    this.sceneFrame.set(this.scene);
+    this.paintMarks();
+  }
+
+  private release(): void {
+    this.renderer.dispose();
+    this.studio.dispose();
+  }
+}
