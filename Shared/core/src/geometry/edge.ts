@@ -1,5 +1,6 @@
 import { coordOf, type Coord, type Shape } from '../model';
 import { arcOfCircle, arcOfEdge, fractionAtAngle, pointOnArc, type Arc } from './arc';
+import type { Bounds } from './bounds';
 import { distanceBetween, samePlace } from './inverse';
 import { forEachEdge, heightBetween, outlinesOf, pointOnEdge } from './outline';
 
@@ -27,6 +28,17 @@ export function edgeOfCircle([e, n, h]: Coord, radius: number): Edge {
 }
 
 export const isCircle = (edge: Edge): boolean => edge.from === edge.to;
+
+/** Holds the edge and whatever touches it. An arc's is generous. */
+export function boundsOfEdge({ from, to, arc }: Edge): Bounds {
+  const margin = TOUCHING + (arc ? arc.radius * (1 - Math.cos(arc.sweep / 2)) : 0);
+  return [
+    Math.min(from[0], to[0]) - margin,
+    Math.min(from[1], to[1]) - margin,
+    Math.max(from[0], to[0]) + margin,
+    Math.max(from[1], to[1]) + margin,
+  ];
+}
 
 /** A shape's edges, without those of zero length. */
 export function edgesOf(shape: Shape): Edge[] {

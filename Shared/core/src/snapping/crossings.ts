@@ -1,4 +1,6 @@
+import Flatbush from 'flatbush';
 import {
+  boundsOfEdge,
   distanceBetween,
   distanceToEdge,
   intersectEdges,
@@ -11,8 +13,11 @@ import type { NearEdge } from '../tiles';
 import type { Candidate } from './candidates';
 import type { Surroundings } from './surroundings';
 
-/** Pairs grow with the square, so only this many of the nearest edges are tried. */
-export const MAX_CROSSING_EDGES = 150;
+/** Long lines that never cross would cost the square of their number, so the search gives up. */
+const MAX_PAIRS = 6000;
+export const MAX_CROSSING_EDGES = 2000;
+/** Beyond this many edges, only those whose boxes overlap are paired. */
+const FEW_EDGES = 24;
 const HEIGHTS_AGREE = 0.001;
 const ON_EDGE = 4 * TOUCHING;
 
@@ -26,22 +31,43 @@ const isBend = (a: NearEdge, b: NearEdge, place: Coord): boolean =>
   endsAt(a.edge, place) &&
   endsAt(b.edge, place);
 
-/** Where edges cross or touch, in plan: all such places, or enough to hold the nearest. */
+/** For each edge, the earlier ones that it may meet. */
+function partnersAmong(edges: NearEdge[]): (edge: number) => NearEdge[] {
+  let index: Flatbush | undefined;
+  return (edge) => {
+    if (edge < FEW_EDGES) return edges.slice(0, edge);
+    if (!index) {
+      index = new Flatbush(edges.length);
+      for (const near of edges) index.add(...boundsOfEdge(near.edge));
+      index.finish();
+    }
+    const earlier = index.search(...boundsOfEdge(edges[edge].edge), (other) => other < edge);
+    return earlier.map((other) => edges[other]);
+  };
+}
+
+/** Where edges cross or touch, in plan: all such places, or ever nearer ones up to the nearest. */
 export function crossingsIn(near: Surroundings, wanted: 'all' | 'nearest'): Candidate[] {
   const found: Candidate[] = [];
   if (near.edges().length < 2) return found;
-  const edges = near.edges().slice();
-  edges.sort((a, b) => a.distance - b.distance);
-  const count = Math.min(edges.length, MAX_CROSSING_EDGES);
+  const edges = near
+    .edges()
+    .slice()
+    .sort((a, b) => a.distance - b.distance)
+    .slice(0, MAX_CROSSING_EDGES);
+  const partnersOf = partnersAmong(edges);
   let reach = near.radius;
+  let pairs = 0;
   // No crossing is nearer than either of its edges.
-  for (let i = 1; i < count && edges[i].distance <= reach; i++) {
-    for (let j = 0; j < i; j++) {
-      const { points } = intersectEdges(edges[j].edge, edges[i].edge);
+  for (let i = 1; i < edges.length && edges[i].distance <= reach && pairs < MAX_PAIRS; i++) {
+    const partners = partnersOf(i);
+    pairs += partners.length;
+    for (let j = 0; j < partners.length; j++) {
+      const { points } = intersectEdges(partners[j].edge, edges[i].edge);
       for (let k = 0; k < points.length; k++) {
         const distance = distanceBetween(points[k], near.at);
-        if (distance > reach || isBend(edges[i], edges[j], points[k])) continue;
-        found.push({ run: edges[j].run, coord: points[k], distance });
+        if (distance > reach || isBend(edges[i], partners[j], points[k])) continue;
+        found.push({ run: partners[j].run, coord: points[k], distance });
         if (wanted === 'nearest') reach = distance - TOUCHING;
       }
     }

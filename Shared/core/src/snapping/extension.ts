@@ -2,7 +2,6 @@ import {
   distanceBetween,
   edgeOf,
   fractionBeside,
-  FULL_TURN,
   isCircle,
   pointAlong,
   type Edge,
@@ -29,7 +28,8 @@ function prolong(edge: Edge, at: Coord, overshoot: number): Prolongation | undef
     const beyond = (Math.sign(fraction) * overshoot) / distanceBetween(from, to);
     return { place, line: edgeOf(fraction > 1 ? to : from, pointAlong(edge, fraction + beyond)) };
   }
-  const missing = Math.tan((Math.sign(arc.sweep) * FULL_TURN - arc.sweep) / 4);
+  // The bulge of the rest of the circle.
+  const missing = 1 / Math.tan(arc.sweep / 4);
   const onwards = distanceBetween(to, place) <= distanceBetween(from, place);
   const line = onwards ? edgeOf(to, from, missing) : edgeOf(from, to, -missing);
   return { place, line };

@@ -84,10 +84,10 @@ const CROWD = 300;
 
 export const reachOf = ({ reach, radius }: SnapQuery): number => reach ?? USUAL_REACH * radius;
 
-/** The edges within the query's reach or, in a crowded view, a few hundred of the nearest. */
+/** The edges within the query's reach or, in a crowded view, at least those in its aperture. */
 export function edgesInReach(query: SnapQuery): NearEdge[] {
   let near = Surroundings.of(query, query.at, Math.max(query.radius, reachOf(query)));
-  while (near.edges().length < CROWD) {
+  while (near.radius < query.radius || near.edges().length < CROWD) {
     const wider = near.wider();
     if (!wider) break;
     near = wider;

@@ -1,3 +1,4 @@
+export * from './boundsMap';
 export * from './cells';
 export { KIND, TILE_FORMAT, type TileArrays } from './layout';
 export * from './packTile';

@@ -4,7 +4,7 @@ import {
   includeBounds,
   type Bounds,
 } from '@cad-gis-field/core/geometry';
-import { Tile } from '@cad-gis-field/core/tiles';
+import { BoundsMap, Tile } from '@cad-gis-field/core/tiles';
 import type { Database } from './database';
 import {
   countUnpackedEntities,
@@ -30,7 +30,7 @@ const MEMORY_BYTES = 96 * 1024 * 1024;
 
 /** One project's tiles: all of them listed, and those in use held in memory. */
 export class TileCache {
-  private readonly entries = new Map<number, Entry>();
+  private readonly entries = new BoundsMap<Entry>();
   private listed = false;
 
   constructor(
@@ -62,7 +62,11 @@ export class TileCache {
 
   /** The tiles over an area that are in memory now. Whatever is on screen is. */
   loaded(area: Bounds, wanted: LayerFilter): Tile[] {
-    return this.over(area, wanted).flatMap((entry) => entry.tile ?? []);
+    const tiles: Tile[] = [];
+    for (const { tile, layerId } of this.entries.over(area)) {
+      if (tile && wanted(layerId)) tiles.push(tile);
+    }
+    return tiles;
   }
 
   extent(wanted: LayerFilter): Bounds {
@@ -82,11 +86,7 @@ export class TileCache {
   }
 
   private over(area: Bounds, wanted: LayerFilter): Entry[] {
-    const found: Entry[] = [];
-    this.entries.forEach((entry) => {
-      if (boundsOverlap(entry.bounds, area) && wanted(entry.layerId)) found.push(entry);
-    });
-    return found;
+    return this.entries.over(area).filter((entry) => wanted(entry.layerId));
   }
 
   private list(): Promise<void> {

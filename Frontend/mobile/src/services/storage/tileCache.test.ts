@@ -1,0 +1,83 @@
+import { addLayer, changeFeature, removeFeature } from '@cad-gis-field/core/editing';
+import { boundsAround } from '@cad-gis-field/core/geometry';
+import { APERTURE_PX, findSnap, snapSettingsSchema } from '@cad-gis-field/core/snapping';
+import { anyShape, anyView, expectAsBruteForce } from '@cad-gis-field/core/snapping/testing';
+import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { storedProject } from './testing/drawing';
+import { TileCache } from './tileCache';
+
+async function snapThrough(cache, view, wanted = () => true) {
+  const area = boundsAround(view.at, view.radius);
+  await cache.refresh();
+  await cache.load(area, wanted);
+  return findSnap({ ...view, tiles: cache.loaded(area, wanted) });
+}
+
+async function addLayerTo({ projectId, commit }, name, fields = {}) {
+  const edit = addLayer({ id: randomUUID(), projectId, name, order: 1, ...fields });
+  await commit(edit);
+  return edit.after;
+}
+
+test('snapping equals a brute-force search after every random edit of a stored drawing', async () => {
+  const notPoint = anyShape.filter((shape) => shape.type !== 'point');
+  const action = fc.constantFrom('add', 'add', 'add', 'reshape', 'relayer', 'remove');
+  const steps = fc.array(fc.tuple(action, fc.nat(), notPoint, anyView), {
+    minLength: 30,
+    maxLength: 40,
+  });
+  await fc.assert(
+    fc.asyncProperty(steps, async (all) => {
+      const project = await storedProject();
+      const other = await addLayerTo(project, 'Other');
+      const cache = new TileCache(project.database, project.projectId);
+      const entities = new Map();
+      for (const [chosen, which, shape, view] of all) {
+        const entity = [...entities.values()][which % entities.size];
+        const edits = {
+          add: () => [project.shape(shape)],
+          reshape: () => changeFeature({ entity }, { shape }),
+          relayer: () => changeFeature({ entity }, { layerId: other.id }),
+          remove: () => removeFeature({ entity }),
+        }[entity ? chosen : 'add']();
+        await project.commit(edits);
+        for (const { after } of edits) {
+          if (after.deleted) entities.delete(after.id);
+          else entities.set(after.id, after);
+        }
+        expectAsBruteForce(await snapThrough(cache, view), [...entities.values()], view);
+      }
+    }),
+    { seed: 15, numRuns: 15 },
+  );
+});
+
+test('field check 15: a hidden endpoint does not attract, and a locked one does within 12 px', async () => {
+  const project = await storedProject();
+  const hidden = await addLayerTo(project, 'Hidden', { visible: false });
+  const locked = await addLayerTo(project, 'Locked');
+  const lineFrom = (e, layer) =>
+    project.shape(
+      {
+        type: 'polyline',
+        geometry: {
+          vertices: [
+            [e, 0],
+            [e, 500],
+          ],
+        },
+      },
+      layer.id,
+    );
+  await project.commit(lineFrom(2, hidden), lineFrom(9, locked));
+  await project.commit({ table: 'layers', before: locked, after: { ...locked, locked: true } });
+
+  const cache = new TileCache(project.database, project.projectId);
+  const settings = snapSettingsSchema.parse({});
+  const tapAt = (e) =>
+    snapThrough(cache, { at: [e, 0], radius: APERTURE_PX, settings }, (id) => id !== hidden.id);
+  expect((await tapAt(0)).coord).toEqual([9, 0]);
+  expect(await tapAt(-4)).toBeUndefined();
+});
