@@ -97,3 +97,14 @@ test('settings survive a restart, and the unit is offered to a new project', asy
   await startProject(page, 'Create');
   await expect(page.getByRole('combobox', { name: 'Unit', exact: true })).toHaveValue('ft');
 });
+
+test.describe('in Raleigh', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { longitude: -78.64, latitude: 35.78 } });
+
+  test('systems for the present position come first', async ({ page }) => {
+    await page.goto('/');
+    await startProject(page, 'Create');
+    await button(page, /^Coordinate system/).click();
+    await expect(button(page, /EPSG:/).first()).toContainText(/North Carolina.*Here/);
+  });
+});

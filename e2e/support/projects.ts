@@ -16,13 +16,17 @@ export async function chooseCrs(page: Page, epsg: number, label = 'Coordinate sy
     .click();
 }
 
-/** From Projects, by the empty state's button or by the speed dial. */
-export async function startProject(page: Page, action: 'Create' | 'Import') {
-  const dial = button(page, 'Add a project');
+/** Presses an action that an empty list shows as a button, and a filled one in its speed dial. */
+export async function pressAction(page: Page, dialName: string, action: string) {
+  const dial = button(page, dialName);
   await expect(dial.or(button(page, action))).toBeVisible();
   if (await dial.isVisible()) await dial.click();
   await button(page, action).click();
 }
+
+/** From Projects. */
+export const startProject = (page: Page, action: 'Create' | 'Import') =>
+  pressAction(page, 'Add a project', action);
 
 /** Loads the app, creates a project and ends on its Drawing screen. */
 export async function createProject(page: Page, name = 'Lot A', epsg = 32633) {

@@ -1,24 +1,19 @@
-import {
-  boxCovers,
-  createGrid,
-  searchCrs,
-  type CrsEntry,
-  type Place,
-} from '@cad-gis-field/core/crs';
+import { boxCovers, createGrid, searchCrs, type CrsEntry } from '@cad-gis-field/core/crs';
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { problemText } from '@/i18n/problemText';
+import { requestPosition, usePositionStore } from '@/store/positionStore';
 import { DockedSearch } from '../DockedSearch';
 import { EmptyState } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { Pill } from '../Pill';
 import { Sheet } from '../Sheet';
+import { useWhereabouts } from './useWhereabouts';
 
 interface Props {
   title: string;
   value: number | undefined;
-  near?: Place;
   onChoose: (entry: CrsEntry) => void;
   onClose: () => void;
 }
@@ -33,8 +28,10 @@ function refusalOf(query: string): string | undefined {
   }
 }
 
-export function CrsSheet({ title, value, near, onChoose, onClose }: Props): ReactElement {
+export function CrsSheet({ title, value, onChoose, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const near = useWhereabouts();
+  const mayAsk = usePositionStore(({ permission }) => permission === 'not-asked');
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const entries = useMemo(() => searchCrs(query, near), [query, near]);
@@ -51,6 +48,9 @@ export function CrsSheet({ title, value, near, onChoose, onClose }: Props): Reac
       onClose={onClose}
       footer={<DockedSearch label={t('crs.search')} value={typed} onChange={setTyped} />}
     >
+      {mayAsk && typed === '' && (
+        <ListRow icon="locate" label={t('crs.locate')} onPress={requestPosition} />
+      )}
       {entries.length === 0 ? (
         <EmptyState
           icon="search"

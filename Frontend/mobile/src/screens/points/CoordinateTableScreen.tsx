@@ -1,8 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components';
+import { ErrorState, LoadingState, Screen } from '@/components';
+import { useOpenProject } from '@/hooks/useOpenProject';
+import { usePoints, useStakeoutResults } from '@/hooks/useRecords';
+import type { ScreenProps } from '@/navigation/routes';
+import { CoordinateTable } from './CoordinateTable';
 
-export function CoordinateTableScreen(): ReactElement {
+export function CoordinateTableScreen({ route }: ScreenProps<'CoordinateTable'>): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('common.screens.CoordinateTable')} />;
+  const { projectId } = route.params;
+  const opened = useOpenProject(projectId);
+  const points = usePoints(projectId);
+  const results = useStakeoutResults(projectId);
+
+  if (opened.project && points.data && results.data) {
+    return <CoordinateTable project={opened.project} points={points.data} results={results.data} />;
+  }
+
+  const error = opened.error ?? points.error ?? results.error;
+  const retry = (): unknown => [opened.retry(), points.refetch(), results.refetch()];
+  return (
+    <Screen title={t('common.screens.CoordinateTable')}>
+      {error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}
+    </Screen>
+  );
 }

@@ -9,8 +9,10 @@ const points = [
   { pointId: '17', code: 'IP', e: 21, description: '' },
 ].map((point, index) => ({ id: `id${index}`, n: 0, ...point }));
 const results = [
-  { targetPointId: 'id3', horizDist: 0.4 },
-  { targetPointId: 'id3', horizDist: 0.01 },
+  { targetPointId: 'id3', designE: 3, designN: 0, horizDist: 0.4, updatedAt: '2027-01-04' },
+  { targetPointId: 'id3', designE: 3, designN: 0, horizDist: 0.01, updatedAt: '2027-01-05' },
+  // Moved since, and so to be staked again.
+  { targetPointId: 'id0', designE: -6, designN: 0, horizDist: 0, updatedAt: '2027-01-05' },
 ];
 const table = tableOf(points, results);
 const ids = (rows) => rows.map((row) => row.point.pointId).join(' ');

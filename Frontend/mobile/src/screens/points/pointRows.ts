@@ -1,4 +1,5 @@
 import type { PointRecord, StakeoutResult } from '@cad-gis-field/core/model';
+import { isCurrentResult, resultsByTarget } from '@cad-gis-field/core/stakeout';
 import { foldText, naturalKey } from '@cad-gis-field/core/values';
 
 export const COLUMNS = ['pointId', 'code', 'e', 'n', 'h', 'description'] as const;
@@ -19,9 +20,12 @@ export interface Sort {
   descending: boolean;
 }
 
+const isStaked = ({ point, result }: PointRow): boolean =>
+  result !== undefined && isCurrentResult(result, point);
+
 const STATUS_TESTS = {
-  toStake: (row: PointRow) => !row.result,
-  staked: (row: PointRow) => row.result !== undefined,
+  toStake: (row: PointRow) => !isStaked(row),
+  staked: isStaked,
   repeated: (row: PointRow) => row.repeated,
 };
 export type Status = keyof typeof STATUS_TESTS;
@@ -47,13 +51,13 @@ function countBy(points: PointRecord[], field: 'pointId' | 'code'): Map<string, 
   return counts;
 }
 
-export function tableOf(points: PointRecord[], oldestFirst: StakeoutResult[]): PointTable {
+export function tableOf(points: PointRecord[], results: StakeoutResult[]): PointTable {
   const idCounts = countBy(points, 'pointId');
-  const latest = new Map(oldestFirst.map((result) => [result.targetPointId, result]));
+  const resultsOf = resultsByTarget(results);
   const rows = points.map((point) => ({
     point,
     repeated: (idCounts.get(point.pointId) ?? 0) > 1,
-    result: latest.get(point.id),
+    result: resultsOf.get(point.id)?.[0],
   }));
   const statuses: Status[] = rows.some(STATUS_TESTS.staked) ? ['toStake', 'staked'] : [];
   if (rows.some(STATUS_TESTS.repeated)) statuses.push('repeated');

@@ -1,0 +1,109 @@
+import { unitName } from '@cad-gis-field/core/crs';
+import type { PointRecord, Project, StakeoutResult } from '@cad-gis-field/core/model';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Screen, SpeedDial } from '@/components';
+import { showProblem } from '@/store/toastStore';
+import { exportPoints } from './exportPoints';
+import { blankPoint, type PointValues } from './pointEdits';
+import { PointFilters } from './PointFilters';
+import { PointForm } from './PointForm';
+import { PointList } from './PointList';
+import { PointSheet } from './PointSheet';
+import { usePointTable } from './usePointTable';
+
+interface Props {
+  project: Project;
+  points: PointRecord[];
+  results: StakeoutResult[];
+}
+
+export function CoordinateTable({ project, points, results }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const table = usePointTable(points, results);
+  const [openId, setOpenId] = useState<string>();
+  const [adding, setAdding] = useState<PointValues>();
+
+  const projectId = project.id;
+  const { shown } = table;
+  const openRow = openId && table.rows.find((row) => row.point.id === openId);
+  const names = { name: project.name, unit: unitName(project) };
+
+  function stakeOut(targetId?: string): void {
+    setOpenId(undefined);
+    const pointIds = shown.map((row) => row.point.id);
+    navigation.navigate('Stakeout', { projectId, targetId: targetId ?? pointIds[0], pointIds });
+  }
+
+  function showOnDrawing(focusId: string): void {
+    setOpenId(undefined);
+    navigation.navigate('Drawing', { projectId, focusId }, { pop: true });
+  }
+
+  const add = {
+    label: t('points.add'),
+    icon: 'add',
+    onPress: () => blankPoint(projectId).then(setAdding, showProblem),
+  } as const;
+  const bringIn = {
+    label: t('points.import'),
+    icon: 'download-outline',
+    onPress: () => navigation.navigate('Import', { projectId }),
+  } as const;
+  const sendOut = {
+    label: t('points.export.action'),
+    icon: 'share-outline',
+    disabled: shown.length === 0 && results.length === 0,
+    onPress: () =>
+      exportPoints({ project, points, results, shown: shown.map((row) => row.point) }).catch(
+        showProblem,
+      ),
+  } as const;
+
+  return (
+    <Screen
+      title={t('common.screens.CoordinateTable')}
+      subtitle={
+        shown.length === points.length
+          ? t('points.count', { ...names, count: points.length })
+          : t('points.countShown', { ...names, shown: shown.length, total: points.length })
+      }
+      actions={[
+        {
+          icon: 'flag-outline',
+          label: t('points.stakeShown'),
+          disabled: shown.length === 0,
+          onPress: stakeOut,
+        },
+        sendOut,
+      ]}
+      dock={points.length > 0 && <PointFilters table={table} />}
+    >
+      {points.length === 0 ? (
+        <EmptyState icon="locate-outline" title={t('points.empty')} message={t('points.emptyHint')}>
+          <Button {...add} />
+          <Button {...bringIn} variant="secondary" />
+        </EmptyState>
+      ) : (
+        <>
+          <PointList table={table} metresPerUnit={project.metresPerUnit} onOpen={setOpenId} />
+          <SpeedDial label={t('points.actions')} actions={[add, bringIn]} />
+        </>
+      )}
+      {openRow ? (
+        <PointSheet
+          project={project}
+          row={openRow}
+          onStakeOut={() => stakeOut(openId)}
+          onShow={() => showOnDrawing(openId)}
+          onClose={() => setOpenId(undefined)}
+        />
+      ) : null}
+      {adding && (
+        <PointForm project={project} values={adding} onClose={() => setAdding(undefined)} />
+      )}
+    </Screen>
+  );
+}

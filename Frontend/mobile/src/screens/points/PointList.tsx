@@ -1,0 +1,86 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Button, EmptyState, Icon, SPEED_DIAL_CLEARANCE, Text } from '@/components';
+import { colors } from '@/theme';
+import { classes } from '@/theme/classes';
+import { COLUMN_WIDTHS, PointListRow } from './PointListRow';
+import type { TableView } from './usePointTable';
+
+interface Props {
+  table: TableView;
+  metresPerUnit: number;
+  onOpen: (id: string) => void;
+}
+
+function Headings({ table: { sort, sortBy } }: Pick<Props, 'table'>): ReactElement {
+  const { t } = useTranslation();
+  const direction = t(`points.sort.${sort.descending ? 'descending' : 'ascending'}`);
+  return (
+    <View className="flex-row border-b border-pressed bg-field px-3">
+      {(['pointId', 'e', 'n', 'h'] as const).map((key) => {
+        const column = t(`points.columns.${key}`);
+        const sorted = key === sort.column;
+        return (
+          <Pressable
+            key={key}
+            role="button"
+            aria-label={
+              sorted
+                ? t('points.sort.sorted', { column, direction })
+                : t('points.sort.by', { column })
+            }
+            onPress={() => sortBy(key)}
+            style={{ flex: COLUMN_WIDTHS[key] }}
+            className={classes(
+              'min-h-12 items-center gap-1 active:bg-pressed',
+              key === 'pointId' ? 'flex-row' : 'flex-row-reverse',
+            )}
+          >
+            <Text className={classes('font-bold', sorted && 'text-primary-deep')}>{column}</Text>
+            {sorted && (
+              <Icon
+                name={sort.descending ? 'arrow-down' : 'arrow-up'}
+                size={16}
+                color={colors.primary.deep}
+              />
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function PointList({ table, metresPerUnit, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  if (table.shown.length === 0) {
+    return (
+      <EmptyState icon="search" title={t('points.noMatch')}>
+        <Button
+          variant="secondary"
+          label={t('points.filter.clear')}
+          onPress={() => table.setFilter({ text: '' })}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <Headings table={table} />
+      <FlashList
+        // A new order or filter starts again at the top.
+        key={table.arrangement}
+        data={table.shown}
+        keyExtractor={(row) => row.point.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: SPEED_DIAL_CLEARANCE }}
+        renderItem={({ item }) => (
+          <PointListRow row={item} metresPerUnit={metresPerUnit} onOpen={onOpen} />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { formatFixed } from '@cad-gis-field/core/values';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Pill, Text } from '@/components';
+import type { PointRow } from './pointRows';
+import { ResultPill } from './ResultPill';
+
+/** Shares of the row. On a 360 dp phone a coordinate has room for eight digits and three decimals. */
+export const COLUMN_WIDTHS = { pointId: 56, e: 106, n: 106, h: 68 };
+const FIGURES = ['e', 'n', 'h'] as const;
+const FIGURES_WIDTH = FIGURES.reduce((sum, key) => sum + COLUMN_WIDTHS[key], 0);
+
+interface Props {
+  row: PointRow;
+  metresPerUnit: number;
+  onOpen: (id: string) => void;
+}
+
+export const PointListRow = memo(function PointListRow({
+  row,
+  metresPerUnit,
+  onOpen,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { point, repeated, result } = row;
+  const noted = point.code !== '' || point.description !== '' || repeated || result;
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onOpen(point.id)}
+      className="min-h-[60px] flex-row items-center border-b border-rule bg-white px-3 py-1.5 active:bg-rule"
+    >
+      <Text
+        numberOfLines={2}
+        className={point.pointId.length > 5 ? 'text-[13px] font-bold leading-4' : 'font-bold'}
+        style={{ flex: COLUMN_WIDTHS.pointId }}
+      >
+        {point.pointId}
+      </Text>
+      <View className="gap-0.5" style={{ flex: FIGURES_WIDTH }}>
+        <View className="flex-row">
+          {FIGURES.map((key) => (
+            <Text
+              key={key}
+              figures
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              className="text-right text-sm font-medium text-ink-strong"
+              style={{ flex: COLUMN_WIDTHS[key] }}
+            >
+              {point[key] === undefined ? '–' : formatFixed(point[key])}
+            </Text>
+          ))}
+        </View>
+        {noted ? (
+          <View className="min-h-6 flex-row items-center gap-1.5 pl-4">
+            <Text numberOfLines={1} className="flex-1 text-sm text-ink-soft">
+              {point.code !== '' && (
+                <Text className="text-sm font-semibold text-primary-deep">{`${point.code}  `}</Text>
+              )}
+              {point.description}
+            </Text>
+            {repeated && (
+              <Pill className="shrink" tone="pending" icon="copy" label={t('points.repeated')} />
+            )}
+            {result && <ResultPill point={point} result={result} metresPerUnit={metresPerUnit} />}
+          </View>
+        ) : null}
+      </View>
+    </Pressable>
+  );
+});

@@ -1,0 +1,64 @@
+import {
+  addPoint,
+  changeFeature,
+  editProblem,
+  removeFeature,
+  reversed,
+  type Feature,
+} from '@cad-gis-field/core/editing';
+import { coordOf, type PointRecord } from '@cad-gis-field/core/model';
+import { formatExact } from '@cad-gis-field/core/values';
+import { setStringAsync } from 'expo-clipboard';
+import { i18n } from '@/i18n';
+import { localDatabase, readFeatures, readNextPoint } from '@/services/storage';
+import { commit, newId } from '@/store/changes';
+import { selectActiveLayer, useProjectStore } from '@/store/projectStore';
+import { showProblem, showToast } from '@/store/toastStore';
+
+type TypedPoint = Pick<PointRecord, 'pointId' | 'code' | 'description' | 'e' | 'n' | 'h'>;
+
+/** A stored point, or the beginnings of one that has no `id` yet. */
+export type PointValues = Partial<PointRecord>;
+
+export const blankPoint = (projectId: string): Promise<PointValues> =>
+  readNextPoint(localDatabase, projectId);
+
+async function storedFeature(id: string): Promise<Feature> {
+  const [feature] = await readFeatures(localDatabase, [id]);
+  if (!feature) throw editProblem('stale');
+  return feature;
+}
+
+/** On the layer being drawn on. */
+export async function addTypedPoint(
+  projectId: string,
+  { e, n, h, ...facts }: TypedPoint,
+): Promise<void> {
+  const layer = selectActiveLayer(useProjectStore.getState());
+  if (!layer) throw editProblem('noLayer');
+  const placement = { id: newId(), projectId, layerId: layer.id };
+  await commit(projectId, addPoint(placement, coordOf(e, n, h), { ...facts, source: 'drawn' }));
+  showToast(i18n.t('points.form.added', { id: facts.pointId }), { tone: 'success' });
+}
+
+export async function changePoint(id: string, { e, n, h, ...point }: TypedPoint): Promise<void> {
+  const feature = await storedFeature(id);
+  const shape = { type: 'point', geometry: { position: coordOf(e, n, h) } } as const;
+  await commit(feature.entity.projectId, changeFeature(feature, { shape, point }));
+}
+
+export async function deletePoint({ id, projectId, pointId }: PointRecord): Promise<void> {
+  const change = removeFeature(await storedFeature(id));
+  await commit(projectId, change);
+  const undo = (): void => void commit(projectId, reversed(change)).catch(showProblem);
+  showToast(i18n.t('points.deleted', { id: pointId }), {
+    action: { label: i18n.t('common.undo'), onPress: undo },
+  });
+}
+
+/** E, N and H between tabs, which a spreadsheet pastes as cells. */
+export async function copyCoordinates({ e, n, h }: PointRecord): Promise<void> {
+  const copied = await setStringAsync(coordOf(e, n, h).map(formatExact).join('\t'));
+  if (copied) showToast(i18n.t('points.copied'), { tone: 'success' });
+  else showToast(i18n.t('points.copyRefused'), { tone: 'error' });
+}
