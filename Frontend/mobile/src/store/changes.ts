@@ -19,7 +19,16 @@ import {
   type Batches,
 } from '@/services/storage';
 import { remember } from './historyStore';
-import { closeProject, isOpen, refreshTiles, reloadOpenProject } from './projectStore';
+import { storeChange } from './layerTransfers';
+import {
+  closeProject,
+  isOpen,
+  refreshTiles,
+  reloadOpenProject,
+  selectActiveLayer,
+  setPersonal,
+  useProjectStore,
+} from './projectStore';
 import { queryClient, queryKeys } from './queryClient';
 
 export const newId = (): string => randomUuid();
@@ -43,14 +52,33 @@ function patchPoints(projectId: string, change: Change): void {
   });
 }
 
+/** Until one is chosen the active layer is the first, which a change to the layers could alter. */
+export async function keepActiveLayer(projectId: string): Promise<void> {
+  const state = useProjectStore.getState();
+  const activeLayerId = selectActiveLayer(state)?.id;
+  if (isOpen(projectId) && activeLayerId !== state.personal.activeLayerId) {
+    await setPersonal({ activeLayerId });
+  }
+}
+
+/** Reads everything again, and leaves the tiles to be packed behind the scenes. */
+async function showLargeChange(projectId: string): Promise<void> {
+  if (isOpen(projectId)) {
+    await reloadOpenProject(projectId);
+    void refreshTiles();
+  }
+  void queryClient.invalidateQueries();
+}
+
 /** Stores a change and shows it everywhere, without a step in the undo history. */
 export async function applyChange(
   projectId: string,
   change: Change,
   alongside?: Alongside,
 ): Promise<void> {
-  await commitChange(localDatabase, projectId, [change], alongside);
   const tables = new Set(change.map((edit) => edit.table));
+  if (tables.has('layers')) await keepActiveLayer(projectId);
+  if (await storeChange(projectId, change, alongside)) return showLargeChange(projectId);
   patchPoints(projectId, change);
   if (isOpen(projectId)) {
     if (tables.has('projects') || tables.has('layers')) await reloadOpenProject(projectId);
@@ -89,13 +117,10 @@ export async function commitBatches(
       yield batch;
     }
   }
+  await keepActiveLayer(projectId);
   await commitChange(localDatabase, projectId, noted(), alongside);
   if (change) remember(projectId, change);
-  if (isOpen(projectId)) {
-    await reloadOpenProject(projectId);
-    void refreshTiles();
-  }
-  void queryClient.invalidateQueries();
+  await showLargeChange(projectId);
 }
 
 /** Gives the new project's id. */

@@ -1,8 +1,11 @@
+import { visibilitySchema, visibilitySetSchema } from '@cad-gis-field/core/layers';
 import { z } from 'zod';
 
 /** The layer choices that are personal: they stay on this device, and never sync. */
 export const layerChoiceFields = {
   activeLayerId: z.string().optional(),
-  /** By layer id, where it differs from the shared default. */
-  visibility: z.record(z.string(), z.boolean()).default({}),
+  visibility: visibilitySchema.default({}),
+  /** While layers are isolated, the visibility that Restore brings back. */
+  beforeIsolation: visibilitySchema.optional(),
+  visibilitySets: z.array(visibilitySetSchema).default([]),
 };

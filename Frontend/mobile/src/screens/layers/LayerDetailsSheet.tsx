@@ -1,0 +1,129 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, DetailSection, ListRow, Sheet } from '@/components';
+import { ColorChoice } from '@/components/layers/ColorChoice';
+import { LayerPicker } from '@/components/layers/LayerPicker';
+import { attempt } from '@/store/layerActions';
+import { changeLayer, shiftLayer } from '@/store/layerEdits';
+import { askAboutContents, deleteLayer, mergeLayer } from '@/store/layerRemoval';
+import { useProjectStore } from '@/store/projectStore';
+import { LayerFlag } from './LayerFlag';
+import { RenameLayerSheet } from './LayerNameSheets';
+import { LayerShortcuts, type LayerShortcutsProps } from './LayerShortcuts';
+import { LayerLines, LayerPoints } from './LayerStyleSections';
+
+interface Props extends LayerShortcutsProps {
+  onClose: () => void;
+}
+
+const SECTIONS = [
+  { name: 'lines', icon: 'analytics-outline', Content: LayerLines },
+  { name: 'points', icon: 'pricetag-outline', Content: LayerPoints },
+] as const;
+
+const ENDS = [
+  { name: 'toTop', icon: 'arrow-up', places: -Infinity },
+  { name: 'toBottom', icon: 'arrow-down', places: Infinity },
+] as const;
+
+/** Everything about one layer. Each choice applies at once. */
+export function LayerDetailsSheet({ onClose, ...shortcuts }: Props): ReactElement {
+  const { layer } = shortcuts;
+  const { t } = useTranslation();
+  const alone = useProjectStore((state) => state.layers.length === 1);
+  const [section, setSection] = useState<string>();
+  const [over, setOver] = useState<'rename' | 'merge'>();
+
+  async function remove(): Promise<void> {
+    const answer = await askAboutContents(layer);
+    if (answer === 'move') setOver('merge');
+    if (answer !== 'delete') return;
+    onClose();
+    await deleteLayer(layer);
+  }
+
+  return (
+    <Sheet
+      title={layer.name}
+      onClose={onClose}
+      contentClassName="gap-3 bg-page p-3"
+      footer={<LayerShortcuts {...shortcuts} />}
+    >
+      <Card className="p-3">
+        <ColorChoice value={layer.color} onChange={(color) => changeLayer(layer.id, { color })} />
+      </Card>
+      {SECTIONS.map(({ name, icon, Content }) => (
+        <DetailSection
+          key={name}
+          icon={icon}
+          title={t(`layers.details.${name}`)}
+          open={section === name}
+          onToggle={() => setSection(section === name ? undefined : name)}
+        >
+          <Content layer={layer} />
+        </DetailSection>
+      ))}
+      <Card className="p-0">
+        <View className="overflow-hidden rounded-lg">
+          <ListRow
+            icon="text-outline"
+            label={t('layers.details.rename')}
+            onPress={() => setOver('rename')}
+          />
+          <LayerFlag
+            icon="image-outline"
+            label={t('layers.details.backdrop')}
+            hint={t('layers.details.backdropHint')}
+            on={layer.backdrop ?? false}
+            onChange={(backdrop) => changeLayer(layer.id, { backdrop })}
+          />
+          <LayerFlag
+            icon="radio-outline"
+            label={t('layers.live')}
+            hint={t('layers.details.liveHint')}
+            on={layer.isLive}
+            onChange={(isLive) => changeLayer(layer.id, { isLive })}
+          />
+          {!alone &&
+            ENDS.map(({ name, icon, places }) => (
+              <ListRow
+                key={name}
+                icon={icon}
+                label={t(`layers.details.${name}`)}
+                onPress={() => {
+                  onClose();
+                  void shiftLayer(layer.id, places);
+                }}
+              />
+            ))}
+          {!alone && (
+            <ListRow
+              icon="git-merge-outline"
+              label={t('layers.details.merge')}
+              onPress={() => setOver('merge')}
+            />
+          )}
+          <ListRow
+            destructive
+            icon="trash-outline"
+            label={t('layers.details.delete')}
+            onPress={() => attempt(remove)}
+          />
+        </View>
+      </Card>
+      {over === 'rename' && <RenameLayerSheet layer={layer} onClose={() => setOver(undefined)} />}
+      {over === 'merge' && (
+        <LayerPicker
+          title={t('layers.details.mergeTitle')}
+          exceptId={layer.id}
+          onClose={() => setOver(undefined)}
+          onPick={(heir) => {
+            onClose();
+            void mergeLayer(layer, heir);
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

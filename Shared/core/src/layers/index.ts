@@ -1,0 +1,5 @@
+export * from './names';
+export * from './order';
+export * from './palette';
+export * from './removal';
+export * from './visibility';

@@ -1,0 +1,30 @@
+import { changeFeature, editProblem, updated, type Edit, type Feature } from '../editing';
+import type { Layer } from '../model';
+
+/** Where entities are: on a layer, or deleted from it. */
+export interface Whereabouts {
+  layerId: string;
+  deleted: boolean;
+}
+
+/**
+ * The edits that take a feature along when its layer is deleted or merged, and back on undo. It
+ * is refused where the feature is not where it was left.
+ */
+export function transferFeature(feature: Feature, from: Whereabouts, to: Whereabouts): Edit[] {
+  const { entity, point } = feature;
+  if (entity.layerId !== from.layerId || entity.deleted !== from.deleted) {
+    throw editProblem('stale');
+  }
+  if (from.deleted === to.deleted) return changeFeature(feature, { layerId: to.layerId });
+  const entityEdit = updated('entities', entity, to);
+  return point ? [entityEdit, updated('points', point, { deleted: to.deleted })] : [entityEdit];
+}
+
+/** The layers that hold nothing and can go: neither locked nor the one being drawn on. */
+export const removableEmptyLayers = (
+  layers: Layer[],
+  entityCounts: ReadonlyMap<string, number>,
+  activeLayerId: string,
+): Layer[] =>
+  layers.filter(({ id, locked }) => !entityCounts.get(id) && !locked && id !== activeLayerId);
