@@ -8,3 +8,4 @@ export * from './measure';
 export * from './outline';
 export * from './validation';
 export * from './vertices';
+export * from './selfCrossing';

@@ -1,0 +1,3 @@
+export * from './corners';
+export * from './draft';
+export * from './figures';
