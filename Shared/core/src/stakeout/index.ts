@@ -1,2 +1,3 @@
 export * from './guidance';
 export * from './result';
+export * from './targets';

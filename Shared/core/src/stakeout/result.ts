@@ -51,17 +51,3 @@ export function resultsByTarget(results: readonly StakeoutResult[]): Map<string,
   }
   return grouped;
 }
-
-/** The first point after `index` that is still open, going round to those skipped before it. */
-export function nextOpenTarget(
-  targets: readonly PointRecord[],
-  index: number,
-  results: ReadonlyMap<string, StakeoutResult[]>,
-): PointRecord | undefined {
-  for (let step = 1; step < targets.length; step++) {
-    const target = targets[(index + step) % targets.length];
-    const latest = results.get(target.id)?.[0];
-    if (!latest || !isCurrentResult(latest, target)) return target;
-  }
-  return undefined;
-}

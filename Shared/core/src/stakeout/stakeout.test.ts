@@ -8,6 +8,7 @@ import {
   arrowAngle,
   guide,
   isClose,
+  matchingTargets,
   nextOpenTarget,
   resultsByTarget,
   ringSpacing,
@@ -97,4 +98,17 @@ describe('a result', () => {
     expect(nextOpenTarget(targets, 0, results)).toBeUndefined();
     expect(nextOpenTarget([point(1), point(2, 500001)], 0, results).id).toBe(uuid(2));
   });
+});
+
+it('finds a target by its very ID before longer IDs, codes and descriptions', () => {
+  const targets = [
+    ['17', '', ''],
+    ['70', '', ''],
+    ['8', 'IP', 'Işık 7'],
+    ['7', '', ''],
+    ['9', 'IP', ''],
+  ].map(([pointId, code, description]) => ({ pointId, code, description }));
+  const found = (text) => matchingTargets(targets, text).map(({ pointId }) => pointId);
+  expect(found(' 7 ')).toEqual(['7', '70', '17', '8']);
+  expect(found('isik')).toEqual(['8']);
 });

@@ -1,0 +1,25 @@
+import { projectorFor } from '@cad-gis-field/core/crs';
+import type { Grid } from '@cad-gis-field/core/model';
+import { compassCorrection, type Position } from '@cad-gis-field/core/position';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { watchCompass } from '@/services/position';
+import { useStakeoutStore } from '@/store/stakeoutStore';
+
+/**
+ * Where the top of the phone points, in degrees from grid north. Undefined without a reliable
+ * compass, or where the user keeps north up.
+ */
+export function useGridHeading(grid: Grid, position: Position): number | undefined {
+  const northUp = useStakeoutStore((preferences) => preferences.northUp);
+  const [magnetic, setMagnetic] = useState<number>();
+  useFocusEffect(
+    useCallback(() => {
+      setMagnetic(undefined);
+      return northUp ? undefined : watchCompass(setMagnetic);
+    }, [northUp]),
+  );
+  const projector = useMemo(() => projectorFor(grid), [grid]);
+  const correction = useMemo(() => compassCorrection(projector, position), [projector, position]);
+  return northUp || magnetic === undefined ? undefined : magnetic + correction;
+}

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import { Icon } from '@/components';
+import { colors, shadows } from '@/theme';
+
+interface Props {
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** A one-row card that leads on. */
+export function CardButton({ onPress, children }: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={shadows.card}
+      className="min-h-14 flex-row items-center gap-2 rounded-lg bg-white py-2 pl-3 pr-2 active:bg-rule"
+    >
+      {children}
+      <Icon name="chevron-forward" size={22} color={colors.primary.DEFAULT} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Grid, PointRecord, StakeoutResult } from '@cad-gis-field/core/model';
+import { formatSigned } from '@cad-gis-field/core/values';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components';
+import { ResultPill } from '@/components/stakeout/ResultPill';
+import { accuracyText, lengthText } from '@/i18n/positionText';
+import { CardButton } from './CardButton';
+import { ResultsSheet } from './ResultsSheet';
+
+interface Props {
+  grid: Grid;
+  target: PointRecord;
+  /** The latest first. */
+  results: StakeoutResult[];
+}
+
+/** How the point was last staked. It opens every result in full. */
+export function ResultRow({ grid, target, results }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const [latest] = results;
+  return (
+    <>
+      <CardButton onPress={() => setOpen(true)}>
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text figures className="font-bold">
+              {t('stakeout.result.stored', { distance: lengthText(latest.horizDist, grid) })}
+            </Text>
+            <ResultPill result={latest} target={target} grid={grid} />
+          </View>
+          <Text figures className="text-sm text-ink-soft">
+            {t('stakeout.result.deviation', {
+              dE: formatSigned(latest.dE),
+              dN: formatSigned(latest.dN),
+              accuracy: accuracyText(latest.accuracyM, grid),
+            })}
+          </Text>
+        </View>
+      </CardButton>
+      {open && (
+        <ResultsSheet
+          grid={grid}
+          target={target}
+          results={results}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import type { PointRecord } from '@cad-gis-field/core/model';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Button, Icon, Text } from '@/components';
+import type { FixAction } from '@/hooks/useStoreFix';
+import { classes } from '@/theme/classes';
+import type { LiveGuidance } from './useGuidance';
+
+const STORE_LOOKS = {
+  away: { variant: 'outline', icon: 'save-outline' },
+  unconfirmed: { variant: 'primary', icon: 'save-outline' },
+  'on-point': { variant: 'success', icon: 'checkmark-circle' },
+} as const;
+
+interface DockProps {
+  store: FixAction;
+  canStore: boolean;
+  onChoose: (point: PointRecord) => void;
+}
+
+interface StepProps extends Pick<DockProps, 'onChoose'> {
+  way: 'previous' | 'following';
+  to: PointRecord | undefined;
+}
+
+function Step({ way, to, onChoose }: StepProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t(`stakeout.${way}`, { pointId: to?.pointId ?? t('stakeout.none') })}
+      disabled={!to}
+      onPress={() => to && onChoose(to)}
+      className={classes(
+        'w-16 items-center justify-center rounded-lg bg-rule px-1 active:bg-pressed',
+        !to && 'opacity-40',
+      )}
+    >
+      <Icon name={way === 'previous' ? 'chevron-back' : 'chevron-forward'} />
+      {to && (
+        <Text numberOfLines={1} className="text-sm font-semibold">
+          {to.pointId}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+interface Props extends DockProps {
+  points: PointRecord[];
+  index: number;
+  guidance: LiveGuidance | undefined;
+}
+
+/** Close to the point, Store takes the whole width and can be hit without looking. */
+export function StakeoutDock(props: Props): ReactElement {
+  const { store, canStore, onChoose, points, index, guidance } = props;
+  const { t } = useTranslation();
+  const { close = false, verdict = 'away' } = guidance ?? {};
+  const named = t('stakeout.storePoint', { pointId: points[index].pointId });
+  return (
+    <View className="flex-row gap-2">
+      {!close && <Step way="previous" to={points[index - 1]} onChoose={onChoose} />}
+      <Button
+        large
+        {...STORE_LOOKS[verdict]}
+        className="flex-1"
+        label={close ? named : t('stakeout.store')}
+        accessibilityLabel={named}
+        disabled={!canStore}
+        busy={store.busy}
+        onPress={store.press}
+      />
+      {!close && <Step way="following" to={points[index + 1]} onChoose={onChoose} />}
+    </View>
+  );
+}
+
+/** After Store: the next open point is offered, never taken by itself. */
+export function StoredDock(props: DockProps & { next?: PointRecord }): ReactElement {
+  const { store, canStore, onChoose, next } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        variant="secondary"
+        className="w-24 px-2"
+        label={t('stakeout.storeAgain')}
+        disabled={!canStore}
+        busy={store.busy}
+        onPress={store.press}
+      />
+      <Button
+        large
+        className="flex-1"
+        icon={next ? 'flag' : 'checkmark-done'}
+        label={next ? t('stakeout.next', { pointId: next.pointId }) : t('common.done')}
+        onPress={() => (next ? onChoose(next) : navigation.goBack())}
+      />
+    </View>
+  );
+}
