@@ -14,6 +14,7 @@ import { storeStakeoutResult } from '@/store/measurements';
 import { requestPosition } from '@/store/positionStore';
 import { GuidanceCard } from './GuidanceCard';
 import { GuidanceNotice } from './GuidanceNotice';
+import { MiniMap } from './MiniMap';
 import { NextTargetRow } from './NextTargetRow';
 import { ResultRow } from './ResultRow';
 import { StakeoutDock, StoredDock } from './StakeoutDock';
@@ -75,6 +76,7 @@ export function StakeoutTarget({ project, targets, index, onChoose, onOpen }: Pr
             <GuidanceCard key={target.id} grid={project} guidance={guidance} />
             {resultRow}
             <GuidanceNotice grid={project} live={live} guidance={guidance} />
+            {!guidance.close && <MiniMap live={live} target={target} />}
             {guidance.close && next && !storedId && (
               <NextTargetRow
                 grid={project}
