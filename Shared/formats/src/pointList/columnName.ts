@@ -1,0 +1,88 @@
+import type { HeightSystem } from '@cad-gis-field/core/model';
+import { foldText } from '@cad-gis-field/core/values';
+import type { AngleForm, DrawingUnit } from '../reader';
+import * as words from './headerWords';
+
+/** What the name of a column says about its contents. */
+export interface ColumnName {
+  kind?: words.ColumnKind;
+  /** Every word is known, as in "Grid easting (m)" but not in "Tree height". */
+  exact: boolean;
+  unit?: DrawingUnit;
+
+  heightSystem?: HeightSystem;
+  angles?: AngleForm;
+  /** It counts southwards or westwards. */
+  reversed: boolean;
+}
+
+const KNOWN = [
+  ...[...words.KINDS, ...words.UNITS].map(([, set]) => set),
+  words.US_FOOT,
+
+  words.DECIMAL_DEGREES,
+  words.PACKED_DEGREES,
+  words.ELLIPSOIDAL,
+  words.SEA_LEVEL,
+  words.NEUTRAL,
+];
+
+function wordsOf(name: string): string[] {
+  const spaced = name
+    .replace(/^n\.?[°º]|№|^#$/i, 'no ')
+    .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
+    .replace(/u\.s\./i, 'us ')
+    .replace(/°/g, ' ° ');
+  return foldText(spaced).match(/[a-z°α-ωа-я]+/g) ?? [];
+}
+
+export function readColumnName(name: string): ColumnName {
+  const all = wordsOf(name);
+  const has = (set: Set<string>): boolean => all.some((word) => set.has(word));
+  const says = (...some: string[]): boolean => some.some((word) => all.includes(word));
+  const isDifference = /^d[ _]?[enhxyz]\b/i.test(name);
+  const kind =
+    has(words.NOT_A_COORDINATE) || isDifference
+      ? undefined
+      : words.KINDS.find(([, set]) => has(set))?.[0];
+  const named = words.UNITS.find(([, set]) => has(set))?.[0];
+  const unit = named === 'ft' && has(words.US_FOOT) ? 'ftUS' : named;
+  const packed = has(words.PACKED_DEGREES);
+  return {
+    kind,
+    exact: all.every((word) => KNOWN.some((set) => set.has(word))),
+    unit,
+
+    heightSystem: has(words.ELLIPSOIDAL)
+      ? 'ellipsoidal'
+      : has(words.SEA_LEVEL)
+        ? 'sea-level'
+        : undefined,
+    angles: packed ? 'packed' : has(words.DECIMAL_DEGREES) ? 'decimal' : undefined,
+    reversed:
+      kind === 'latitude'
+        ? says('s', 'south') && !says('n', 'north', 'm')
+        : kind === 'longitude'
+          ? says('w', 'west') && !says('e', 'east')
+          : says('westing', 'southing'),
+  };
+}
+
+/** Where spaces part the cells, puts "Point ID" and "Easting (m)" together again. */
+export function regroupNames(cells: string[]): string[] {
+  const names: string[] = [];
+  for (const cell of cells) {
+    const last = names.at(-1);
+    if (last !== undefined && continues(last, cell)) names[names.length - 1] = `${last} ${cell}`;
+    else names.push(cell);
+  }
+  return names;
+}
+
+function continues(start: string, word: string): boolean {
+  if (/^[([]/.test(word) || /[([][^)\]]*$/.test(start)) return true;
+  const [before, after] = [readColumnName(start), readColumnName(word)];
+  if (before.kind === 'point') return after.kind === 'id' || after.kind === 'index';
+  if (before.kind === 'id' || before.kind === 'index') return after.kind === 'point';
+  return before.exact && !before.kind && !before.unit && after.kind !== undefined;
+}

@@ -1,0 +1,3 @@
+export { pointListReader } from './pointListReader';
+export { readPointRows } from './pointTable';
+export type { Row, TableOptions } from './row';
