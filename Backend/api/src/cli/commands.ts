@@ -7,6 +7,8 @@ type Command = (args: string[]) => Promise<number>;
 // Loaded on demand, so that a quick check of a file does not wait for the server's libraries.
 const COMMANDS = new Map<string, () => Promise<Command>>([
   ['serve', async () => (await import('./serve.command')).serve],
+  ['convert', async () => (await import('./convert.command')).convert],
+  ['inspect', async () => (await import('./inspect.command')).inspect],
 ]);
 
 const isUsageError = (error: unknown): error is Error =>

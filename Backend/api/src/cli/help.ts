@@ -1,4 +1,19 @@
 export const HELP = `Usage: cad-gis-field COMMAND
 
   serve             Run the server and the browser app.
-                    Reads PORT (3000) and HOST (127.0.0.1) from the environment.`;
+                    Reads PORT (3000) and HOST (127.0.0.1) from the environment.
+  convert           Read lines of "EPSG longitude latitude" (WGS 84) on standard input,
+                    and print "E N" in the system's own unit.
+  inspect FILE...   Print each file's import preview as one line of JSON.
+                    Exits with 1 if any file would fail.
+
+Options of inspect, which answer the preview's questions:
+  --epsg N          The file's coordinate system
+  --axes ORDER      Which coordinate comes first: en or ne
+  --signs SIGNS     How the axes count: east-north or west-south
+  --units UNIT      mm, cm, dm, m, km, in, ft, ftUS, yd or mi
+  --columns ROLES   One of id, e, n, h, code, description, zone or skip for each column,
+                    such as id,n,e,h,code
+  --angles FORM     decimal, or packed for DD.MMSS
+  --encoding LABEL  Such as windows-1254
+  --full            Also print every text and point`;

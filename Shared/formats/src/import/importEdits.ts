@@ -1,0 +1,100 @@
+import type { Converter } from '@cad-gis-field/core/crs';
+import { addLayer, addPoint, addShape, editProblem, type Edit } from '@cad-gis-field/core/editing';
+import { shapeProblem } from '@cad-gis-field/core/geometry';
+import type { Layer } from '@cad-gis-field/core/model';
+import type { Pace } from '../reader';
+import { convertShape } from './convertShape';
+import { importProblem, unlessRefused } from './problems';
+import { entitySlices } from './slices';
+import type { PreviewLayer } from './summary';
+
+export interface Destination {
+  projectId: string;
+  /** The project's layers before the import. */
+  layers: Layer[];
+  /** Points without an ID are numbered on from this. */
+  highestNumber: number;
+  nextId: () => string;
+}
+
+export interface ImportTotals {
+  imported: number;
+  /** Entities that have no place, or no valid shape, in the project's system. */
+  unconverted: number;
+}
+
+/** For formats without colours. All stand out on the light canvas. */
+const LAYER_COLORS = ['#6d28d9', '#1f2937', '#9a3412', '#0e7490', '#2e7d32', '#a16207'];
+
+/** CAD programs treat names that differ only in case as one layer. */
+const layerKey = (name: string): string => name.toLowerCase();
+
+/** The project's layer that an imported layer joins. */
+export const layerJoined = (layers: Layer[], name: string): Layer | undefined =>
+  layers.find((layer) => layer.name === name) ??
+  layers.find((layer) => layerKey(layer.name) === layerKey(name));
+
+/** New layers go below the project's own, so the one being drawn on stays the same. */
+function placeLayers(layers: PreviewLayer[], { projectId, layers: existing, nextId }: Destination) {
+  const ids = new Map<PreviewLayer, string>();
+  const edits: Edit[] = [];
+  let order = existing.reduce((next, layer) => Math.max(next, layer.order + 1), 0);
+  for (const layer of layers) {
+    const { name, visible, locked, style } = layer;
+    const joined = layerJoined(existing, name);
+    if (joined?.locked) throw editProblem('locked', { layer: joined.name });
+    const id = joined?.id ?? nextId();
+    ids.set(layer, id);
+    if (joined) continue;
+    const color = layer.color ?? LAYER_COLORS[order % LAYER_COLORS.length];
+    edits.push(addLayer({ id, projectId, name, order: order++, color, visible, locked, style }));
+  }
+  return { ids, edits };
+}
+
+/**
+ * The records of an import, a batch at a time, so that only one batch exists beside the preview.
+ * It counts into `totals` as it goes.
+ */
+export async function* importEdits(
+  layers: PreviewLayer[],
+  converter: Converter,
+  destination: Destination,
+  totals: ImportTotals,
+  pace: Pace,
+): AsyncGenerator<Edit[]> {
+  const { projectId, nextId } = destination;
+  const placed = placeLayers(layers, destination);
+  yield placed.edits;
+
+  let number = destination.highestNumber;
+  for await (const [layer, slice] of entitySlices(layers, pace)) {
+    const layerId = placed.ids.get(layer)!;
+    const edits: Edit[] = [];
+    for (const entity of slice) {
+      const shape = unlessRefused(() => convertShape(entity, converter, layer.hasHeights));
+      if (!shape || shapeProblem(shape)) {
+        totals.unconverted++;
+        continue;
+      }
+      totals.imported++;
+      const { style, attributes, point } = entity;
+      const placement = { id: nextId(), projectId, layerId, style, attributes };
+      if (shape.type !== 'point') {
+        edits.push(addShape(placement, shape));
+        continue;
+      }
+      edits.push(
+        ...addPoint(placement, shape.geometry.position, {
+          pointId: point?.pointId || String(++number),
+          code: point?.code ?? '',
+          description: point?.description ?? '',
+          heightSystem: point?.heightSystem,
+          source: 'imported',
+        }),
+      );
+    }
+    yield edits;
+  }
+  if (totals.imported === 0) throw importProblem('nothingConverted');
+}
