@@ -1,3 +1,4 @@
+import type { Shape } from '@cad-gis-field/core/model';
 import { defineProblems } from '@cad-gis-field/core/problems';
 import { limitProblem, LIMITS } from '../reader';
 import { nameKey, type CadBlock, type CadDrawing, type CadEntity, type Work } from './drawing';
@@ -12,6 +13,14 @@ const problem = defineProblems('cad', {
 export interface Size {
   entities: number;
   vertices: number;
+}
+
+export function vertexCount(shape: Shape): number {
+  if (shape.type === 'polyline') return shape.geometry.vertices.length;
+  if (shape.type !== 'polygon') return 1;
+  const { parts } = shape.geometry;
+  if (parts.length === 1 && parts[0].length === 1) return parts[0][0].vertices.length;
+  return parts.flat().reduce((count, ring) => count + ring.vertices.length, 0);
 }
 
 export function checkSize({ entities, vertices }: Size): void {

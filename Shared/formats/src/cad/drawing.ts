@@ -129,8 +129,8 @@ export interface GeoData {
   north: Coord;
   metresPerUnit: number;
   metresPerHeightUnit: number;
-  /** From ground to grid distances, or `projection` for the grid's own at the reference point. */
-  scale: number | 'projection';
+  /** From ground to grid distances. Absent where it is the grid's own at the reference point. */
+  scale?: number;
   /** From ground distances to distances at sea level. */
   seaLevelScale: number;
   /** Autodesk's XML description of the coordinate system. */

@@ -2,6 +2,7 @@ import { shapeProblem } from '@cad-gis-field/core/geometry';
 import type { Attributes, EntityStyle, LineType, Shape } from '@cad-gis-field/core/model';
 import type { ReadEntity } from '../reader';
 import { WHITE } from './appearance';
+import { checkSize, vertexCount, type Size } from './blockLimits';
 import {
   nameKey,
   type CadAttribute,
@@ -51,7 +52,8 @@ interface Setting {
 }
 
 const ONE_CELL = { columns: 1, rows: 1, columnSpacing: 0, rowSpacing: 0 };
-const ENTITIES_BETWEEN_PAUSES = 16;
+/** Counted in entities and vertices. */
+const EFFORT_BETWEEN_PAUSES = 500;
 
 function attributesWith(
   outer: Attributes | undefined,
@@ -70,9 +72,10 @@ function attributesWith(
 
 /** Turns CAD entities into ours, with every block expanded. `measureDrawing` must pass first. */
 export class Expansion {
+  /** Of what has been added so far. */
+  readonly size: Size = { entities: 0, vertices: 0 };
   private readonly surveyBlocks: SurveyBlocks;
-  private visited = 0;
-  private added = 0;
+  private effort = 0;
 
   constructor(
     private readonly blocks: CadDrawing['blocks'],
@@ -97,7 +100,7 @@ export class Expansion {
       if (setting.annotation && figure?.kind === 'point') continue;
       const own = this.layers.named(entity.layer);
       const layer = setting.layer && this.followsInsert(own, setting.layer) ? setting.layer : own;
-      const addedBefore = this.added;
+      const addedBefore = this.size.entities;
       if (figure?.kind === 'insert') yield* this.insert(entity, figure, layer, setting);
       else if (figure) {
         const transform = compose(setting.transform, entity.plane);
@@ -109,9 +112,15 @@ export class Expansion {
           yield* drawFigure(figure, transform, tolerance, take);
         }
       }
-      if (this.added === addedBefore) this.output.skip(layer, entity.type);
-      if (++this.visited % ENTITIES_BETWEEN_PAUSES === 0 || figure?.kind === 'ellipse') yield;
+      if (this.size.entities === addedBefore) this.output.skip(layer, entity.type);
+      if (++this.effort > EFFORT_BETWEEN_PAUSES) yield this.rest();
     }
+  }
+
+  /** Curves make their vertices only now, so the limits are checked again at each pause. */
+  private rest(): void {
+    this.effort = 0;
+    checkSize(this.size);
   }
 
   /** Freezing an insert's layer hides all of it, so what would still show moves to that layer. */
@@ -158,7 +167,7 @@ export class Expansion {
       if (block) yield* this.draw(block.entities, inside);
       if (constantLabels.length > 0) yield* this.draw(constantLabels, inside);
       if (labels.length > 0) yield* this.draw(labels, { ...setting, transform });
-      if (++this.visited % ENTITIES_BETWEEN_PAUSES === 0) yield;
+      if (++this.effort > EFFORT_BETWEEN_PAUSES) yield this.rest();
     }
   }
 
@@ -172,7 +181,10 @@ export class Expansion {
     if (style) shape.style = style;
     if (setting.attributes) shape.attributes = setting.attributes;
     if (setting.annotation || source.role === 'annotation') shape.annotation = true;
-    this.added++;
+    const vertices = vertexCount(shape);
+    this.effort += vertices;
+    this.size.vertices += vertices;
+    this.size.entities++;
     this.output.add(layer, shape);
   }
 }

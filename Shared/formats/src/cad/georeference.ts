@@ -1,3 +1,6 @@
+import { findCrs, locateIn } from '@cad-gis-field/core/crs';
+import { toRadians } from '@cad-gis-field/core/geometry';
+import type { Coord } from '@cad-gis-field/core/model';
 import { DRAWING_UNITS, type DrawingUnit } from '../reader';
 import type { GeoData } from './drawing';
 import { IDENTITY, lengthOf, placement, unit, type Transform, type Vector } from './transform';
@@ -21,6 +24,7 @@ const GRID_UNITS = new Map([
 ]);
 /** The two feet differ by 2 parts in a million. */
 const SAME_UNIT = 3e-6;
+const SCALE_STEP = 100;
 
 function epsgOf(definition: string): number | null {
   for (const [alias] of definition.matchAll(/<Alias\b[^]{0,500}?<\/Alias>/g)) {
@@ -29,6 +33,24 @@ function epsgOf(definition: string): number | null {
     if (code && isSystem) return Number(code[1]);
   }
   return null;
+}
+
+/** Grid distance over distance on the ellipsoid, at a point. 1 for a system we do not know. */
+function gridScaleAt(epsg: number | null, [e, n]: Coord, metresPerUnit: number): number {
+  const crs = epsg === null ? undefined : findCrs(epsg);
+  if (crs?.kind !== 'projected') return 1;
+  const [a, b, inverseFlattening] = ['a', 'b', 'rf'].map((name) =>
+    Number(crs.proj.split(`+${name}=`)[1]?.split(' ')[0]),
+  );
+  const eccentricity2 = 1 - (b ? b / a : 1 - 1 / inverseFlattening) ** 2;
+  const [south, north] = [-SCALE_STEP, SCALE_STEP].map((step) =>
+    locateIn(crs.epsg, { site: [e, n + step], metresPerUnit }),
+  );
+  const latitude = toRadians(south.latitude + north.latitude) / 2;
+  const w2 = 1 - eccentricity2 * Math.sin(latitude) ** 2;
+  const along = (toRadians(north.latitude - south.latitude) * (1 - eccentricity2)) / w2;
+  const across = toRadians(north.longitude - south.longitude) * Math.cos(latitude);
+  return (2 * SCALE_STEP * metresPerUnit * Math.sqrt(w2)) / (a * Math.hypot(along, across));
 }
 
 /** Undefined where GEODATA does not tie the drawing to a projected grid, as with a bare marker. */
@@ -49,8 +71,12 @@ export function georeferenceOf(
   const metresPerDrawingUnit = answer ? DRAWING_UNITS[answer] : stated(geoData.metresPerUnit);
   const plan = metresPerDrawingUnit / metresPerGridUnit;
   const height = plan * (stated(geoData.metresPerHeightUnit) / stated(geoData.metresPerUnit));
-  const ground =
-    plan * geoData.seaLevelScale * (geoData.scale === 'projection' ? 1 : geoData.scale);
+  const epsg = epsgOf(definition);
+  const estimates = coordinates === 'local' && geoData.scale === undefined;
+  const scale = estimates
+    ? gridScaleAt(epsg, geoData.referencePoint, metresPerGridUnit)
+    : geoData.scale;
+  const ground = plan * geoData.seaLevelScale * (scale ?? 1);
   const transform =
     coordinates === 'local'
       ? placement(
@@ -62,7 +88,7 @@ export function georeferenceOf(
       : placement([0, 0], [0, 0], [plan, plan, height], IDENTITY.x);
   const drawingUnit = unitOfLength(metresPerDrawingUnit);
   return {
-    epsg: epsgOf(definition),
+    epsg,
     transform,
     drawingUnit,
     metresPerDrawingUnit,

@@ -11,7 +11,7 @@ import {
   type ReadLayer,
   type Tally,
 } from '../reader';
-import { checkSize, measureDrawing } from './blockLimits';
+import { measureDrawing } from './blockLimits';
 import type { CadDrawing, CadEntity, CadLayer, Work } from './drawing';
 import { Expansion } from './expansion';
 import { georeferenceOf } from './georeference';
@@ -28,6 +28,7 @@ import {
 
 const SAMPLE_ENTITIES = 1000;
 const SAMPLE_SHAPES = 5000;
+const BATCH_ENTITIES = 20_000;
 const STEP_MS = 10;
 
 function* countAll(tally: Tally, entities: CadEntity[], layers: LayerTable): Work {
@@ -35,15 +36,6 @@ function* countAll(tally: Tally, entities: CadEntity[], layers: LayerTable): Wor
     addToTally(tally, layers.named(entities[index].layer).name, entities[index].type);
     if (index % 1024 === 0) yield;
   }
-}
-
-function vertexCount(shape: Shape): number {
-  if (shape.type === 'polyline') return shape.geometry.vertices.length;
-  if (shape.type !== 'polygon') return 1;
-  let vertices = 0;
-  for (const rings of shape.geometry.parts)
-    for (const ring of rings) vertices += ring.vertices.length;
-  return vertices;
 }
 
 /** A rough expansion of part of the drawing, as the unit must be known before the true one. */
@@ -72,20 +64,21 @@ function readLayer(
   return { name, color, visible: !off && !frozen, locked, style, entities };
 }
 
-/** The reading of a parsed DXF or DWG drawing. Throws a `Problem` for one past the limits. */
+/** The reading of a parsed DXF or DWG drawing. Empties its model space. */
 export async function readDrawing(
   drawing: CadDrawing,
   answers: Answers,
   pace: Pace,
 ): Promise<Omit<Reading, 'format' | 'badRows'>> {
-  const size = { entities: 0, vertices: 0 };
+  let done = { entities: 0 };
   let expected = 1;
+  let pausedAt = Date.now();
   async function paced<Result>(work: Work<Result>): Promise<Result> {
-    for (let pausedAt = Date.now(); ;) {
+    for (;;) {
       const step = work.next();
       if (step.done) return step.value;
       if (Math.abs(Date.now() - pausedAt) < STEP_MS) continue;
-      await pace(Math.min(size.entities / expected, 1));
+      await pace(Math.min(done.entities / expected, 1));
       pausedAt = Date.now();
     }
   }
@@ -110,9 +103,6 @@ export async function readDrawing(
   const drawn = new Map<CadLayer, ReadEntity[]>();
   const expansion = new Expansion(drawing.blocks, layers, settings, {
     add(layer, entity) {
-      size.entities++;
-      size.vertices += vertexCount(entity);
-      checkSize(size);
       const entities = drawn.get(layer);
       if (entities) entities.push(entity);
       else drawn.set(layer, [entity]);
@@ -121,7 +111,10 @@ export async function readDrawing(
   });
   await paced(countAll(found, drawing.modelSpace, layers));
   await paced(countAll(skipped, drawing.paperSpace, layers));
-  await paced(expansion.run(drawing.modelSpace));
+  done = expansion.size;
+  // Taken out in batches, so that a town is never held twice over.
+  const { modelSpace } = drawing;
+  while (modelSpace.length > 0) await paced(expansion.run(modelSpace.splice(0, BATCH_ENTITIES)));
 
   return {
     epsg: grid?.epsg ?? null,

@@ -20,7 +20,7 @@ export function geoDataOf(record: DxfRecord): GeoData | undefined {
     north: record.point(12) ?? [0, 1],
     metresPerUnit,
     metresPerHeightUnit: record.number(41) || metresPerUnit,
-    scale: method > USER_SCALE ? 'projection' : statedScale,
+    scale: method > USER_SCALE ? undefined : statedScale,
     seaLevelScale: record.number(294) && radius > 0 ? radius / (radius + elevation) : 1,
     definition: unescapeCarets(record.all(303, 301).join('')),
   };

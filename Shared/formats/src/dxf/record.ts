@@ -3,13 +3,12 @@ import { unescapeCharacters } from '../cad';
 
 /** The groups from one code 0 to the next: an entity, a table entry or an object. */
 export class DxfRecord {
-  /** The first value that should have been a number and is not. */
-  fault?: { line: number; text: string } = undefined;
-
   constructor(
     readonly type: string,
-    readonly codes: number[] = [],
-    readonly values: (number | string)[] = [],
+    readonly codes: number[],
+    readonly values: (number | string)[],
+    /** The first value that should have been a number and is not. */
+    readonly fault?: { line: number; text: string },
   ) {}
 
   number(code: number): number | undefined {
@@ -28,11 +27,13 @@ export class DxfRecord {
 
   /** The point whose x has this code. Its y and z have the codes 10 and 20 higher. */
   point(code: number): Coord | undefined {
-    const x = this.number(code);
-    const y = this.number(code + 10);
-    if (x === undefined || y === undefined) return undefined;
-    const z = this.number(code + 20);
-    return z === undefined ? [x, y] : [x, y, z];
+    const { codes } = this;
+    const values = this.values as number[];
+    const x = codes.indexOf(code);
+    const y = codes[x + 1] === code + 10 ? x + 1 : codes.indexOf(code + 10);
+    if (x < 0 || y < 0) return undefined;
+    const z = codes.indexOf(code + 20);
+    return z < 0 ? [values[x], values[y]] : [values[x], values[y], values[z]];
   }
 
   all<Value extends number | string>(...codes: number[]): Value[] {
@@ -44,7 +45,8 @@ export class DxfRecord {
     const { codes } = this;
     const values = this.values as number[];
     const points: Coord[] = [];
-    for (let at = codes.indexOf(code); at >= 0; at = codes.indexOf(code, at + 2)) {
+    for (let at = codes.indexOf(code); at >= 0 && at < codes.length; at++) {
+      if (codes[at] !== code) continue;
       if (codes[at + 1] !== code + 10) return [];
       const hasZ = codes[at + 2] === code + 20;
       points.push(

@@ -14,8 +14,6 @@ const OPENING_LINES = 6;
 const CLOSING_LINES = 4;
 
 const LONGEST_LINE = 1_000_000;
-/** Squares of larger numbers overflow. */
-const LARGEST_NUMBER = 1e100;
 
 /** What is done with each group. Handles, markers, comments and extended data are passed over. */
 const USES = STORAGE.map((storage, code) => {
@@ -27,6 +25,13 @@ const USES = STORAGE.map((storage, code) => {
 /** A string cut from a slice would keep the whole slice in memory. */
 const detached = (text: string): string => (text.length < 13 ? text : ` ${text}`.slice(1));
 
+/** Types and layers repeat on every entity, so each spelling is kept once. */
+function intern(known: Map<string, string>, text: string, inCapitals = false): string {
+  const name = detached(inCapitals ? text.trim().toUpperCase() : text.trim());
+  known.set(detached(text), name);
+  return name;
+}
+
 /**
  * Cuts DXF text, arriving in pieces, into records. dxf-parser's own entity handlers drop types,
  * extrusions, weights and heights, so one handler of ours takes every group from its scanner.
@@ -34,7 +39,13 @@ const detached = (text: string): string => (text.length < 13 ? text : ` ${text}`
 export class RecordScanner {
   private readonly parser = new DxfParser();
   private readonly names = new Map<string, string>();
-  private record = new DxfRecord('');
+  private readonly types = new Map<string, string>();
+  // The record being gathered, which may span slices.
+  private type = '';
+  private readonly codes: number[] = [];
+  private readonly values: DxfRecord['values'] = [];
+  private count = 0;
+  private fault: DxfRecord['fault'];
   private unread = '';
   private linesRead = 0;
 
@@ -51,7 +62,7 @@ export class RecordScanner {
   }
 
   push(piece: string): void {
-    if (this.record.type === 'EOF') return;
+    if (this.type === 'EOF') return;
     const text = this.unread + piece;
     // A final CR may be half of a CRLF.
     const end = Math.max(text.lastIndexOf('\n'), text.lastIndexOf('\r', text.length - 2)) + 1;
@@ -63,64 +74,67 @@ export class RecordScanner {
 
   end(): void {
     this.push('\n');
-    this.take(this.record);
+    this.endRecord(this.count);
   }
 
+  /**
+   * Takes the scanner's lines as they are. Its own `next` trims the spaces at which long text is
+   * split, reads "12,5" as 12 and "1.#INF" as 1, and makes a whole import a third slower.
+   */
   private scan(scanner: Scanner): void {
-    // The scanner trims text and reads "12,5" as 12, so each group is looked at before it does.
     const lines: string[] = scanner['_data'];
     const end = lines.length - CLOSING_LINES;
-    let { codes, values } = this.record;
+    const { codes, values, names, types } = this;
+    // Locals, because without a JIT every other look-up shows in this loop.
+    const uses = USES;
+    let { count } = this;
     let at = OPENING_LINES;
-    let scanned = at;
     for (; at < end - 1; at += 2) {
       const code = +lines[at];
-      const use = USES[code];
-      if (use === 'none') continue;
-      const text = lines[at + 1];
+      const use = uses[code];
       if (use === 'number') {
-        if (scanned !== at) scanner.rewind((scanned - at) / 2);
-        scanned = code >= 290 && code < 300 ? at : at + 2;
-        let value = scanned === at ? NaN : (scanner.next().value as number);
-        if (value !== +text || value > LARGEST_NUMBER || value < -LARGEST_NUMBER) {
-          value = this.doubtfulNumber(text, at + 1);
+        const text = lines[at + 1];
+        const value = +text;
+        codes[count] = code;
+        // Blank text passes for 0, and the squares of larger numbers overflow.
+        const isPlain = value ? value < 1e100 && value > -1e100 : text === '0' || text === '0.0';
+        values[count++] = isPlain ? value : this.doubtfulNumber(text, at + 1);
+      } else if (use === 'none') continue;
+      else if (code === 0) {
+        // A blank line between groups passes for code 0.
+        if (lines[at].trim() === '') at--;
+        else {
+          this.endRecord(count);
+          count = 0;
+          this.type = types.get(lines[at + 1]) ?? intern(types, lines[at + 1], true);
+          if (this.type === 'EOF') break;
         }
-        codes.push(code);
-        values.push(value);
-      } else if (code === 0) {
-        // A blank line between groups, which would pass for code 0.
-        if (lines[at].trim() === '') {
-          at--;
-          continue;
-        }
-        this.take(this.record);
-        this.record = new DxfRecord(this.nameOf(text.toUpperCase()));
-        ({ codes, values } = this.record);
-        if (this.record.type === 'EOF') break;
       } else if (use) {
-        codes.push(code);
-        values.push(use === 'name' ? this.nameOf(text) : detached(text));
+        const text = lines[at + 1];
+        codes[count] = code;
+        values[count++] =
+          use === 'name' ? (names.get(text) ?? intern(names, text)) : detached(text);
       } else throw dxfProblem('damaged', { line: this.lineNumber(at) });
     }
     if (at === end - 1) this.unread = `${lines[at]}\n${this.unread}`;
+    this.count = count;
     this.linesRead += at - OPENING_LINES;
-    scanner.rewind((scanned - end) / 2);
+    scanner.rewind((OPENING_LINES - end) / 2);
     scanner.next();
+  }
+
+  private endRecord(count: number): void {
+    const { type, codes, values, fault } = this;
+    this.fault = undefined;
+    this.take(new DxfRecord(type, codes.slice(0, count), values.slice(0, count), fault));
   }
 
   /** A value holds one number, so a comma in it can only be a decimal comma. */
   private doubtfulNumber(text: string, at: number): number {
     const value = text.trim() === '' ? NaN : Number(text.replace(',', '.'));
-    if (Math.abs(value) <= LARGEST_NUMBER) return value;
-    this.record.fault ??= { line: this.lineNumber(at), text: detached(text.trim()) };
+    if (Math.abs(value) < 1e100) return value;
+    this.fault ??= { line: this.lineNumber(at), text: detached(text.trim()) };
     return 0;
-  }
-
-  /** Types and layers repeat on every entity, so each spelling is kept once. */
-  private nameOf(text: string): string {
-    let name = this.names.get(text);
-    if (name === undefined) this.names.set(detached(text), (name = detached(text.trim())));
-    return name;
   }
 
   private lineNumber(at: number): number {

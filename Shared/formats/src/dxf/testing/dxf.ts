@@ -1,4 +1,5 @@
 import { emptyBounds, includeShape } from '@cad-gis-field/core/geometry';
+import { expect } from 'vitest';
 import { sourceOfBytes } from '../../reader';
 import { dxfReader } from '..';
 
@@ -49,3 +50,23 @@ export function extentOf(shapes) {
   }
   return bounds;
 }
+
+/** For `toEqual`: the same numbers to within rounding. */
+export const near = (value, digits = 9) =>
+  Array.isArray(value) ? value.map((each) => near(each, digits)) : expect.closeTo(value, digits);
+
+/** The furthest that any of `points` lies from a chain of vertices, in plan. */
+export function furthestFrom(vertices, points) {
+  const gap = ([x, y], [x0, y0], [x1, y1]) => {
+    const [dx, dy] = [x1 - x0, y1 - y0];
+    const t = Math.max(0, Math.min(1, ((x - x0) * dx + (y - y0) * dy) / (dx * dx + dy * dy)));
+    return Math.hypot(x - x0 - t * dx, y - y0 - t * dy);
+  };
+  const toChain = (p) => Math.min(...vertices.slice(1).map((end, i) => gap(p, vertices[i], end)));
+  return Math.max(...points.map(toChain));
+}
+
+/** Points of a curve given as a function of 0 to 1. */
+export const along = (curve) => Array.from({ length: 998 }, (_, index) => curve(index / 997));
+
+export const ringOf = (polygon) => polygon.geometry.parts[0][0].vertices;
