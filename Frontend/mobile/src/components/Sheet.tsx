@@ -9,6 +9,7 @@ import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
 import { OverlayHost } from './overlays/OverlayHost';
 import { Scrim } from './overlays/Scrim';
+import { useSheetId, useStacking } from './overlays/sheetStack';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -37,6 +38,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const id = useSheetId();
+  const { hidden } = useStacking(id);
   const close = (): void => void closeUnlessKept(onClose, dirty);
 
   return (
@@ -45,11 +48,12 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={hidden}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => cancelDialog() || close()}
     >
       <GestureHandlerRootView>
-        <OverlayHost inSheet>
+        <OverlayHost sheetId={id}>
           <Scrim onPress={close} />
           <KeyboardAvoidingView
             behavior="padding"

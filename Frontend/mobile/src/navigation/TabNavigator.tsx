@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components';
 import { MapScreen } from '@/screens/map/MapScreen';
@@ -28,7 +29,7 @@ export function TabNavigator(): ReactElement {
         tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} color={color} />,
         tabBarActiveTintColor: colors.primary.DEFAULT,
         tabBarInactiveTintColor: colors.ink.soft,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600', ...Platform.select({ web: { fontFamily: 'Inter' } }) },
         tabBarStyle: { height: 58 + bottom },
       })}
     >

@@ -59,12 +59,6 @@ export const points = {
   deleted: 'Deleted point {{id}}',
   result: {
     title: 'Stakeout result',
-    pill: {
-      'on-point': 'Staked {{deviation}}',
-      unconfirmed: 'Unconfirmed',
-      away: 'Off by {{deviation}}',
-    },
-    moved: 'Moved since',
     movedHint: 'This point was moved after it was staked. The result is for its earlier position.',
     measuredE: 'Measured E',
     measuredN: 'Measured N',

@@ -88,7 +88,7 @@ export function CoordinateTable({ project, points, results }: Props): ReactEleme
         </EmptyState>
       ) : (
         <>
-          <PointList table={table} metresPerUnit={project.metresPerUnit} onOpen={setOpenId} />
+          <PointList table={table} grid={project} onOpen={setOpenId} />
           <SpeedDial label={t('points.actions')} actions={[add, bringIn]} />
         </>
       )}

@@ -113,7 +113,7 @@ test('a staked point shows its result, which is exported even after the point is
     const result = stakeoutResultOf((await stored())[1], position, fields);
     await commit(projectId, [created('stakeoutResults', result)]);
   });
-  await press('Staked 0.030');
+  await press('Staked');
   await screen.findByText('+0.030 m');
   await press('Delete');
   await screen.findByText('2 points · m · Lot A');

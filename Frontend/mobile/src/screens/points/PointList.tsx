@@ -1,3 +1,4 @@
+import type { Grid } from '@cad-gis-field/core/model';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import type { TableView } from './usePointTable';
 
 interface Props {
   table: TableView;
-  metresPerUnit: number;
+  grid: Grid;
   onOpen: (id: string) => void;
 }
 
@@ -53,7 +54,7 @@ function Headings({ table: { sort, sortBy } }: Pick<Props, 'table'>): ReactEleme
   );
 }
 
-export function PointList({ table, metresPerUnit, onOpen }: Props): ReactElement {
+export function PointList({ table, grid, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   if (table.shown.length === 0) {
     return (
@@ -78,7 +79,7 @@ export function PointList({ table, metresPerUnit, onOpen }: Props): ReactElement
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: SPEED_DIAL_CLEARANCE }}
         renderItem={({ item }) => (
-          <PointListRow row={item} metresPerUnit={metresPerUnit} onOpen={onOpen} />
+          <PointListRow row={item} grid={grid} onOpen={onOpen} />
         )}
       />
     </>

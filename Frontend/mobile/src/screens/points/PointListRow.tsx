@@ -1,10 +1,11 @@
+import type { Grid } from '@cad-gis-field/core/model';
 import { formatFixed } from '@cad-gis-field/core/values';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Pill, Text } from '@/components';
+import { ResultPill } from '@/components/stakeout/ResultPill';
 import type { PointRow } from './pointRows';
-import { ResultPill } from './ResultPill';
 
 /** Shares of the row. On a 360 dp phone a coordinate has room for eight digits and three decimals. */
 export const COLUMN_WIDTHS = { pointId: 56, e: 106, n: 106, h: 68 };
@@ -13,13 +14,13 @@ const FIGURES_WIDTH = FIGURES.reduce((sum, key) => sum + COLUMN_WIDTHS[key], 0);
 
 interface Props {
   row: PointRow;
-  metresPerUnit: number;
+  grid: Grid;
   onOpen: (id: string) => void;
 }
 
 export const PointListRow = memo(function PointListRow({
   row,
-  metresPerUnit,
+  grid,
   onOpen,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ export const PointListRow = memo(function PointListRow({
       className="min-h-[60px] flex-row items-center border-b border-rule bg-white px-3 py-1.5 active:bg-rule"
     >
       <Text
-        numberOfLines={2}
+        numberOfLines={3}
         className={point.pointId.length > 5 ? 'text-[13px] font-bold leading-4' : 'font-bold'}
         style={{ flex: COLUMN_WIDTHS.pointId }}
       >
@@ -65,7 +66,7 @@ export const PointListRow = memo(function PointListRow({
             {repeated && (
               <Pill className="shrink" tone="pending" icon="copy" label={t('points.repeated')} />
             )}
-            {result && <ResultPill point={point} result={result} metresPerUnit={metresPerUnit} />}
+            {result && <><Text figures className="text-sm font-semibold">{formatFixed(result.horizDist)}</Text><ResultPill target={point} result={result} grid={grid} /></>}
           </View>
         ) : null}
       </View>

@@ -47,7 +47,9 @@ export function PointSheet({ project, row, onStakeOut, onShow, onClose }: Props)
           icon="trash-outline"
           color={colors.danger.deep}
           label={t('common.delete')}
-          onPress={() => deletePoint(point).then(onClose, showProblem)}
+          onPress={() => {
+ // Closed first, or a browser returns the focus to a recycled row and scrolls to it.
+ onClose(); deletePoint(point).catch(showProblem); }}
         />
       </View>
       <View className="flex-row gap-2">
@@ -76,9 +78,9 @@ export function PointSheet({ project, row, onStakeOut, onShow, onClose }: Props)
           <View key={key} className="flex-row items-baseline gap-2">
             <Text className="font-bold text-primary-deep">{t(`points.columns.${key}`)}</Text>
             <Text figures className="flex-1 text-right text-2xl font-bold text-ink-strong">
-              {point[key] === undefined ? '–' : formatFixed(point[key])}
+              {point[key] === undefined ? t('points.unknown') : formatFixed(point[key])}
             </Text>
-            <Text className="text-sm text-ink-soft">{unitName(project)}</Text>
+            {point[key] !== undefined && <Text className="text-sm text-ink-soft">{unitName(project)}</Text>}
           </View>
         ))}
       </View>

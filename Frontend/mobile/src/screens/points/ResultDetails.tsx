@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, DetailRow, Text } from '@/components';
+import { ResultPill } from '@/components/stakeout/ResultPill';
 import { recentTimeText } from '@/i18n/dateText';
-import { ResultPill } from './ResultPill';
 
 interface Props {
   grid: Grid;
@@ -39,7 +39,7 @@ export function ResultDetails({ grid, point, result }: Props): ReactElement {
         <Text role="heading" className="shrink font-bold">
           {t('points.result.title')}
         </Text>
-        <ResultPill point={point} result={result} metresPerUnit={grid.metresPerUnit} />
+        <ResultPill target={point} result={result} grid={grid} />
       </View>
       {!isCurrentResult(result, point) && (
         <Banner tone="warning" message={t('points.result.movedHint')} />
