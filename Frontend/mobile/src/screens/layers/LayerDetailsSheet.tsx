@@ -85,18 +85,22 @@ export function LayerDetailsSheet({ onClose, ...shortcuts }: Props): ReactElemen
             on={layer.isLive}
             onChange={(isLive) => changeLayer(layer.id, { isLive })}
           />
-          {!alone &&
-            ENDS.map(({ name, icon, places }) => (
-              <ListRow
-                key={name}
-                icon={icon}
-                label={t(`layers.details.${name}`)}
-                onPress={() => {
-                  onClose();
-                  void shiftLayer(layer.id, places);
-                }}
-              />
-            ))}
+          {!alone && (
+            <View className="flex-row">
+              {ENDS.map(({ name, icon, places }) => (
+                <View key={name} className="flex-1">
+                  <ListRow
+                    icon={icon}
+                    label={t(`layers.details.${name}`)}
+                    onPress={() => {
+                      onClose();
+                      void shiftLayer(layer.id, places);
+                    }}
+                  />
+                </View>
+              ))}
+            </View>
+          )}
           {!alone && (
             <ListRow
               icon="git-merge-outline"

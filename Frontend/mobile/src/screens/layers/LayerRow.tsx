@@ -67,7 +67,9 @@ export const LayerRow = memo(function LayerRow(props: Props): ReactElement {
   const { t } = useTranslation();
   const named = { layer: layer.name };
   const summary = layerSummary(layer, count, visible);
-  const detail = active ? `${t('layers.drawingHere')} · ${summary}` : summary;
+  const marked = (text: string): string => (active ? `${t('layers.drawingHere')} · ${text}` : text);
+  // The active row has no room for its states, which its icons show too.
+  const detail = marked(active ? t('layers.entities', { count }) : summary);
   const action = t(editing ? 'layers.row.edit' : 'layers.row.activate', named);
 
   return (
@@ -87,7 +89,9 @@ export const LayerRow = memo(function LayerRow(props: Props): ReactElement {
       />
       <Pressable
         role="button"
-        aria-label={[action, detail, layer.isLive && t('layers.live')].filter(Boolean).join(', ')}
+        aria-label={[action, marked(summary), layer.isLive && t('layers.live')]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => (editing ? onOpen : onActivate)(layer.id)}
         onLongPress={() => onOpen(layer.id)}
         className="flex-1 flex-row items-center self-stretch active:opacity-50"
