@@ -1,3 +1,4 @@
 export { pointListReader } from './pointListReader';
 export { readPointRows } from './pointTable';
 export type { Row, TableOptions } from './row';
+export { readColumnName } from './columnName';
