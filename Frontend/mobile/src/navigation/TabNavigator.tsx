@@ -29,7 +29,12 @@ export function TabNavigator(): ReactElement {
         tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} color={color} />,
         tabBarActiveTintColor: colors.primary.DEFAULT,
         tabBarInactiveTintColor: colors.ink.soft,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600', ...Platform.select({ web: { fontFamily: 'Inter' } }) },
+        tabBarLabelStyle: {
+          fontSize: 12,
+          lineHeight: 16,
+          fontWeight: '600',
+          ...Platform.select({ web: { fontFamily: 'Inter' } }),
+        },
         tabBarStyle: { height: 58 + bottom },
       })}
     >

@@ -2,7 +2,8 @@ import { unitName } from '@cad-gis-field/core/crs';
 import type { Grid, PointRecord, StakeoutResult } from '@cad-gis-field/core/model';
 import { formatExact, formatFixed } from '@cad-gis-field/core/values';
 import Papa from 'papaparse';
-import type { Pace } from '../reader';
+import { sameSize } from '../import/units';
+import { DRAWING_UNITS, type Pace } from '../reader';
 import { axesOf, type CoordinateForm } from './axes';
 
 type Column<Row> = [heading: string, cell: (row: Row) => string];
@@ -36,9 +37,11 @@ const exactOrBlank = (value: number | undefined): string =>
 /** Columns, not a title row, so that the file opens as a plain table anywhere. */
 function gridColumns(grid: Grid): Column<unknown>[] {
   const [crs, unit] = [`EPSG:${grid.crsEpsg}`, unitName(grid)];
+  // Under "Unit", Clarke's foot would be read as a modern one. An old unit is always the system's own.
+  const modern = Object.values(DRAWING_UNITS).some((size) => sameSize(size, grid.metresPerUnit));
   return [
     ['CRS', () => crs],
-    ['Unit', () => unit],
+    [modern ? 'Unit' : 'CRS unit', () => unit],
   ];
 }
 
@@ -68,7 +71,7 @@ export function pointsCsv(
 }
 
 export interface StakedPoint {
-  /** Blank where the target is no point of the table, as a polygon's corner is not. */
+  /** Blank where the target's record is not on this device. */
   pointId: string;
   code: string;
   result: StakeoutResult;

@@ -78,9 +78,7 @@ export function PointList({ table, grid, onOpen }: Props): ReactElement {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: SPEED_DIAL_CLEARANCE }}
-        renderItem={({ item }) => (
-          <PointListRow row={item} grid={grid} onOpen={onOpen} />
-        )}
+        renderItem={({ item }) => <PointListRow row={item} grid={grid} onOpen={onOpen} />}
       />
     </>
   );

@@ -18,11 +18,7 @@ interface Props {
   onOpen: (id: string) => void;
 }
 
-export const PointListRow = memo(function PointListRow({
-  row,
-  grid,
-  onOpen,
-}: Props): ReactElement {
+export const PointListRow = memo(function PointListRow({ row, grid, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { point, repeated, result } = row;
   const noted = point.code !== '' || point.description !== '' || repeated || result;
@@ -66,7 +62,14 @@ export const PointListRow = memo(function PointListRow({
             {repeated && (
               <Pill className="shrink" tone="pending" icon="copy" label={t('points.repeated')} />
             )}
-            {result && <><Text figures className="text-sm font-semibold">{formatFixed(result.horizDist)}</Text><ResultPill target={point} result={result} grid={grid} /></>}
+            {result && (
+              <>
+                <Text figures className="text-sm font-semibold">
+                  {formatFixed(result.horizDist)}
+                </Text>
+                <ResultPill target={point} result={result} grid={grid} />
+              </>
+            )}
           </View>
         ) : null}
       </View>

@@ -48,8 +48,10 @@ export function PointSheet({ project, row, onStakeOut, onShow, onClose }: Props)
           color={colors.danger.deep}
           label={t('common.delete')}
           onPress={() => {
- // Closed first, or a browser returns the focus to a recycled row and scrolls to it.
- onClose(); deletePoint(point).catch(showProblem); }}
+            // Closed first, or a browser returns the focus to a recycled row and scrolls to it.
+            onClose();
+            deletePoint(point).catch(showProblem);
+          }}
         />
       </View>
       <View className="flex-row gap-2">
@@ -80,7 +82,9 @@ export function PointSheet({ project, row, onStakeOut, onShow, onClose }: Props)
             <Text figures className="flex-1 text-right text-2xl font-bold text-ink-strong">
               {point[key] === undefined ? t('points.unknown') : formatFixed(point[key])}
             </Text>
-            {point[key] !== undefined && <Text className="text-sm text-ink-soft">{unitName(project)}</Text>}
+            {point[key] !== undefined && (
+              <Text className="text-sm text-ink-soft">{unitName(project)}</Text>
+            )}
           </View>
         ))}
       </View>
