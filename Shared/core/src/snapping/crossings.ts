@@ -1,11 +1,13 @@
 import Flatbush from 'flatbush';
 import {
   boundsOfEdge,
+  boundsOverlap,
   distanceBetween,
   distanceToEdge,
   intersectEdges,
   nearestOnEdge,
   TOUCHING,
+  type Bounds,
   type Edge,
 } from '../geometry';
 import { coordOf, type Coord } from '../model';
@@ -16,8 +18,8 @@ import type { Surroundings } from './surroundings';
 /** Long lines that never cross would cost the square of their number, so the search gives up. */
 const MAX_PAIRS = 6000;
 export const MAX_CROSSING_EDGES = 2000;
-/** Beyond this many edges, only those whose boxes overlap are paired. */
-const FEW_EDGES = 24;
+/** Beyond this many edges, an index of their boxes pays for itself. */
+const FEW_EDGES = 64;
 const HEIGHTS_AGREE = 0.001;
 const ON_EDGE = 4 * TOUCHING;
 
@@ -31,18 +33,26 @@ const isBend = (a: NearEdge, b: NearEdge, place: Coord): boolean =>
   endsAt(a.edge, place) &&
   endsAt(b.edge, place);
 
-/** For each edge, the earlier ones that it may meet. */
-function partnersAmong(edges: NearEdge[]): (edge: number) => NearEdge[] {
+/** For each edge in turn, the earlier ones whose boxes overlap its own. */
+function partnersAmong(edges: NearEdge[]): (edge: number) => number[] {
+  const boxes: Bounds[] = [];
   let index: Flatbush | undefined;
   return (edge) => {
-    if (edge < FEW_EDGES) return edges.slice(0, edge);
+    const box = boundsOfEdge(edges[edge].edge);
+    if (edge < FEW_EDGES) {
+      const partners: number[] = [];
+      for (let other = 0; other < edge; other++) {
+        if (boundsOverlap(boxes[other], box)) partners.push(other);
+      }
+      boxes.push(box);
+      return partners;
+    }
     if (!index) {
       index = new Flatbush(edges.length);
       for (const near of edges) index.add(...boundsOfEdge(near.edge));
       index.finish();
     }
-    const earlier = index.search(...boundsOfEdge(edges[edge].edge), (other) => other < edge);
-    return earlier.map((other) => edges[other]);
+    return index.search(...box, (other) => other < edge);
   };
 }
 
@@ -59,15 +69,16 @@ export function crossingsIn(near: Surroundings, wanted: 'all' | 'nearest'): Cand
   let reach = near.radius;
   let pairs = 0;
   // No crossing is nearer than either of its edges.
-  for (let i = 1; i < edges.length && edges[i].distance <= reach && pairs < MAX_PAIRS; i++) {
+  for (let i = 0; i < edges.length && edges[i].distance <= reach && pairs < MAX_PAIRS; i++) {
     const partners = partnersOf(i);
     pairs += partners.length;
     for (let j = 0; j < partners.length; j++) {
-      const { points } = intersectEdges(partners[j].edge, edges[i].edge);
+      const partner = edges[partners[j]];
+      const { points } = intersectEdges(partner.edge, edges[i].edge);
       for (let k = 0; k < points.length; k++) {
         const distance = distanceBetween(points[k], near.at);
-        if (distance > reach || isBend(edges[i], partners[j], points[k])) continue;
-        found.push({ run: partners[j].run, coord: points[k], distance });
+        if (distance > reach || isBend(edges[i], partner, points[k])) continue;
+        found.push({ run: partner.run, coord: points[k], distance });
         if (wanted === 'nearest') reach = distance - TOUCHING;
       }
     }
