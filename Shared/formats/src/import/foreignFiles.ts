@@ -12,7 +12,7 @@ const NEVER_READABLE: Signatures = [
     'picture',
     /^(\x89PNG|\xff\xd8\xff|GIF8[79]a|II\*\0|MM\0\*|BM....\0{4}|RIFF....WEBP|\0...ftyp)/s,
   ],
-  ['spreadsheet', /^PK\x03\x04.*(xl\/|opendocument\.spreadsheet)/s],
+  ['spreadsheet', /^PK\x03\x04.*(xl\/(work|_rels)|opendocument\.spreadsheet)/s],
   ['document', /^(PK\x03\x04.*(\[Content_Types\]\.xml|opendocument\.)|\xd0\xcf\x11\xe0|\{\\rtf)/s],
   ['gisData', /^(\0\0\x27\x0a|SQLite format 3)/],
   ['archive', /^(\x1f\x8b|Rar!\x1a|7z\xbc\xaf)/],
@@ -21,8 +21,6 @@ const NEVER_READABLE: Signatures = [
 const NOT_A_POINT_LIST: Signatures = [
   ['empty', /^[\s\x1a]*$/],
   ['archive', /^PK[\x03\x05][\x04\x06]/],
-  // Old instruments frame their text with a few control codes, and pad it with zeros.
-  ['binary', /\0[^\0]|[\x01\x05-\x08\x0e-\x19\x1c-\x1f]/],
   ['gml', /^\s*<.*opengis\.net\/(city)?gml/s],
   ['markup', /^\s*<(\?xml|!|html|[\w:]+\s+xmlns)/i],
   ['json', /^\s*(\{\s*["}]|\[\s*([[\]{"]|-?[\d.]+\s*[,\]]))/],

@@ -64,7 +64,7 @@ export function siteOf(layers: PreviewLayer[]): Coord {
 export const countsWestAndSouth = ({ axes, proj }: CrsEntry): boolean =>
   axes.some(({ direction }) => direction === 'west') || proj.includes('krovak');
 
-const locate = (site: Coord, { crs, metresPerUnit }: Interpretation): Place | undefined =>
+export const locate = (site: Coord, { crs, metresPerUnit }: Interpretation): Place | undefined =>
   unlessRefused(() => locateIn(crs.epsg, { site, metresPerUnit }));
 
 function areaMissed(place: Place | undefined, areas: Area[], margin = 0): Area | undefined {

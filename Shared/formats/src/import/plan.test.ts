@@ -106,6 +106,18 @@ describe('data outside the area', () => {
     expect(placement).toMatchObject({ outsideOf: 'WGS 84 / UTM zone 33N', remedy: { axes: 'ne' } });
   });
 
+  test('data that spans a continent is too wide for the proposed zone', async () => {
+    const { placement } = await planOf(
+      [
+        [-120, 40],
+        [-100, 40],
+        [-75, 40],
+      ],
+      { epsg: 4326 },
+    );
+    expect(placement).toMatchObject({ outside: 'some', outsideOf: 'WGS 84 / UTM zone 14N' });
+  });
+
   test('a stray entity at the origin is pointed out, and does not move the site', async () => {
     const { placement } = await planOf([[0, 0], ...SITE, ...SITE], { epsg: 25833 });
     expect(placement).toMatchObject({ outside: 'some', place: { longitude: expect.closeTo(15) } });

@@ -11,7 +11,7 @@ import { distanceBetween } from '@cad-gis-field/core/geometry';
 import type { Coord, Grid, Units } from '@cad-gis-field/core/model';
 import { Problem } from '@cad-gis-field/core/problems';
 import type { Question } from '../reader';
-import { checkPlacement, siteOf, type Interpretation, type Placement } from './placement';
+import { checkPlacement, locate, siteOf, type Interpretation, type Placement } from './placement';
 import { unlessRefused } from './problems';
 import type { ImportAnswers } from './readImport';
 import { extentOf, type Preview, type PreviewLayer } from './summary';
@@ -128,12 +128,13 @@ export function planImport(preview: Preview, choices: ImportChoices): ImportPlan
     axes: questionOf(preview, 'axes')?.value ?? 'en',
     signs: answers.signs ?? 'east-north',
   };
-  const placement = checkPlacement(layers, site, read, chosenGrid?.crs);
-  const grid = chosenGrid ?? gridOf(placement.place && utmZoneAt(placement.place));
+  const place = locate(site, read);
+  const grid = chosenGrid ?? gridOf(place && utmZoneAt(place));
+  const placement = checkPlacement(layers, site, read, grid?.crs);
   if (!grid) return { ...plan, placement };
   try {
     const converter = converterInto(grid, epsg, { site, metresPerUnit });
-    const { place } = placement;
+
     const shifted = converter.shift
       ? { ...grid, shift: converter.shift }
       : place && withShiftFor(grid, place);

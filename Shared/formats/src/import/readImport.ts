@@ -1,5 +1,7 @@
 import type { Problem } from '@cad-gis-field/core/problems';
 import { dxfReader } from '../dxf';
+import { geoJsonReader } from '../geojson';
+import { kmlReader } from '../kml';
 import { pointListReader } from '../pointList';
 import { limitProblem, LIMITS } from '../reader';
 import type { Answers, ByteSource, Pace, Reader } from '../reader';
@@ -22,7 +24,7 @@ const HEAD_BYTES = 64 * 1024;
 const READING_SHARE = 0.9;
 
 /** Formats with a structure of their own. Any other text is tried as a point list. */
-const READERS: Reader[] = [dxfReader];
+const READERS: Reader[] = [dxfReader, geoJsonReader, kmlReader];
 
 function readerFor(head: Uint8Array): Reader {
   const foreign = neverReadable(head);
