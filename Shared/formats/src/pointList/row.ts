@@ -17,6 +17,6 @@ export interface TableOptions {
 export const SPACES = ' ';
 
 /** How many rows are looked at to decide how a table is laid out. */
-export const SAMPLE_ROWS = 500;
+export const SAMPLE_ROWS = 250;
 
 export const isComment = (text: string): boolean => /^\s*(#+\s|\/\/)/.test(text);

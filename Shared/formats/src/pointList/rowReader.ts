@@ -70,8 +70,9 @@ export function rowReaderFor(
     const tail = cells.slice(last).filter(Boolean);
     // The header may lack a name at its start rather than at its end.
     if (last === width && isFineValue(tail[0])) return undefined;
-    const numbersAreIntact = [e, n, h].every((i) => !cells[i] || isFineValue(cells[i]));
-    if (!numbersAreIntact && isValue(tail[0])) return undefined;
+    if (isValue(tail[0]) && [e, n, h].some((i) => cells[i] && !isFineValue(cells[i]))) {
+      return undefined;
+    }
     return [...cells.slice(0, last), tail.join(joint)];
   }
 

@@ -5,6 +5,8 @@ import { isComment, SPACES } from './row';
 /** In order of preference: a comma or a space may also stand inside a number. */
 const SEPARATORS = ['\t', ';', '|', SPACES, ','];
 
+const SCORED_LINES = 60;
+
 function splitAtSpaces(line: string): string[] {
   if (!line.includes('"') && !line.includes('°') && !line.includes('\t')) {
     return line.split(' ').filter(Boolean);
@@ -56,7 +58,8 @@ function scoreOf(lines: string[], separator: string): number {
 export function chooseSeparator(lines: string[]): string {
   const declared = /^"?sep=([^"])"?[,;\s]*$/i.exec(lines[0] ?? '');
   if (declared) return declared[1];
-  const live = lines.filter((line) => !isComment(line));
+  const step = Math.ceil(lines.length / SCORED_LINES);
+  const live = lines.filter((line, i) => i % step === 0 && !isComment(line));
   const scores = SEPARATORS.map((separator) => scoreOf(live, separator));
   const best = Math.max(...scores);
   // Spaces always find some numbers, so they have to find the most.
