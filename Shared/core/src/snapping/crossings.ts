@@ -6,6 +6,7 @@ import {
   distanceToEdge,
   intersectEdges,
   nearestOnEdge,
+  samePlace,
   TOUCHING,
   type Bounds,
   type Edge,
@@ -26,12 +27,18 @@ const ON_EDGE = 4 * TOUCHING;
 const endsAt = ({ from, to }: Edge, place: Coord): boolean =>
   distanceBetween(from, place) <= TOUCHING || distanceBetween(to, place) <= TOUCHING;
 
+const follows = (a: Edge, b: Edge): boolean => samePlace(a.to, b.from);
+
 /** A line's own bend is an endpoint, and no crossing. */
-const isBend = (a: NearEdge, b: NearEdge, place: Coord): boolean =>
-  a.run.path === b.run.path &&
-  a.run.tile === b.run.tile &&
-  endsAt(a.edge, place) &&
-  endsAt(b.edge, place);
+function crossingsOf(a: NearEdge, b: NearEdge): Coord[] {
+  const oneLine = a.run.path === b.run.path && a.run.tile === b.run.tile;
+  if (!oneLine) return intersectEdges(a.edge, b.edge).points;
+  // Most pairs are straight neighbours, which can meet nowhere else.
+  const straight = !a.edge.arc && !b.edge.arc;
+  if (straight && (follows(a.edge, b.edge) || follows(b.edge, a.edge))) return [];
+  const { points } = intersectEdges(a.edge, b.edge);
+  return points.filter((place) => !endsAt(a.edge, place) || !endsAt(b.edge, place));
+}
 
 /** For each edge in turn, the earlier ones whose boxes overlap its own. */
 function partnersAmong(edges: NearEdge[]): (edge: number) => number[] {
@@ -74,10 +81,10 @@ export function crossingsIn(near: Surroundings, wanted: 'all' | 'nearest'): Cand
     pairs += partners.length;
     for (let j = 0; j < partners.length; j++) {
       const partner = edges[partners[j]];
-      const { points } = intersectEdges(partner.edge, edges[i].edge);
+      const points = crossingsOf(partner, edges[i]);
       for (let k = 0; k < points.length; k++) {
         const distance = distanceBetween(points[k], near.at);
-        if (distance > reach || isBend(edges[i], partner, points[k])) continue;
+        if (distance > reach) continue;
         found.push({ run: partner.run, coord: points[k], distance });
         if (wanted === 'nearest') reach = distance - TOUCHING;
       }

@@ -13,7 +13,7 @@ import {
 import { draftTiles } from './draft';
 import type { SnapQuery } from './snap';
 
-const FIRST_RADIUS = 8;
+const FIRST_RADIUS = 5;
 const GROWTH = 2;
 
 const isCopyOf = (a: Coord, b: Coord): boolean => distanceBetween(a, b) <= SAME_CORNER;

@@ -1,5 +1,7 @@
+import type { Lattice } from './lattice';
+
 /** Raise this when the layout changes: older tiles are then packed again from the records. */
-export const TILE_FORMAT = 1;
+export const TILE_FORMAT = 2;
 
 export const KIND = {
   point: 0,
@@ -12,7 +14,7 @@ export const KIND = {
 } as const;
 
 /** Entity `i` owns paths `firstPath[i]` up to `firstPath[i + 1]`; paths own vertices likewise. */
-export interface TileArrays {
+export interface TileArrays extends Lattice {
   /** East and north of each vertex. A circle's one vertex is its centre. */
   coords: Float64Array;
   /** NaN where unknown; empty where the tile has no heights. */
@@ -42,6 +44,9 @@ const ARRAY_TYPES = {
   firstDetail: Uint32Array,
   styleIndexes: Uint32Array,
   kinds: Uint8Array,
+  boxes: Uint16Array,
+  firstListed: Uint16Array,
+  listed: Uint16Array,
 } as const;
 const NAMES = Object.keys(ARRAY_TYPES) as (keyof TileArrays)[];
 

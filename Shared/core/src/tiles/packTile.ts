@@ -2,6 +2,7 @@ import Flatbush from 'flatbush';
 import type { Feature } from '../editing';
 import { boundsOfCoords, outlinesOf, shapeBounds, verticesOf, type Bounds } from '../geometry';
 import type { Path, Shape } from '../model';
+import { packLattice } from './lattice';
 import { KIND, writeArrays } from './layout';
 import { textCorners } from './textBox';
 import type { EntityDetails, PackedTile, TileStyle } from './tile';
@@ -35,6 +36,7 @@ export function packTile(features: Feature[], labelAttribute?: string): PackedTi
   const bulges: number[] = [];
   const firstPath = [0];
   const firstVertex = [0];
+  const boxes: Bounds[] = [];
   const styles = new Map<string, number>();
   const index = new Flatbush(features.length);
 
@@ -50,6 +52,7 @@ export function packTile(features: Feature[], labelAttribute?: string): PackedTi
     firstPath.push(firstVertex.length - 1);
     const box = entity.type === 'text' ? boundsOfCoords(textCorners(entity)) : shapeBounds(entity);
     index.add(box[0], box[1], box[2], box[3]);
+    boxes.push(box);
 
     const style: TileStyle =
       entity.type === 'symbol' ? { ...entity.style, symbolId: entity.symbolId } : entity.style;
@@ -79,6 +82,7 @@ export function packTile(features: Feature[], labelAttribute?: string): PackedTi
     firstDetail,
     styleIndexes,
     kinds: features.map(({ entity }) => KIND[entity.type]),
+    ...packLattice(boxes, bounds),
   });
   return { geometry, details: texts.join(''), bounds };
 }

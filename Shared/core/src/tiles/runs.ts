@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import { boundsOverlap, emptyBounds, extendBounds, type Bounds } from '../geometry';
+import { searchLattice } from './lattice';
 import { KIND } from './layout';
 import type { Tile } from './tile';
 
@@ -70,7 +71,7 @@ export function runsIn(tiles: Tile[], area: Bounds): Run[] {
     const tile = tiles[t];
     if (!boundsOverlap(tile.bounds, area)) continue;
     const { firstPath, firstVertex, kinds } = tile.arrays;
-    const entities = tile.entitiesIn(area);
+    const entities = searchLattice(tile.arrays, tile.bounds, area) ?? tile.entitiesIn(area);
     for (let i = 0; i < entities.length; i++) {
       const entity = entities[i];
       if (kinds[entity] === KIND.text) continue;
