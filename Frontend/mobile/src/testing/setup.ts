@@ -25,6 +25,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // The real set loads its font after the first render.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
+// Phones have no Buffer. Seeing one, this library would take Expo's UTF-8 decoder for Node's.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // Each test starts as a fresh install.
