@@ -1,6 +1,7 @@
-import { arcOfEdge, forEachEdge, toDegrees, toRadians } from '@cad-gis-field/core/geometry';
+import { arcOfEdge, samePlace, toDegrees, toRadians } from '@cad-gis-field/core/geometry';
 import { coordOf, type Coord, type Path } from '@cad-gis-field/core/model';
-import type { ArcFigure, EllipseFigure, PathFigure } from './drawing';
+import { checkSize } from './blockLimits';
+import type { ArcFigure, EllipseFigure, PathFigure, Work } from './drawing';
 import {
   areaScale,
   direction,
@@ -17,6 +18,8 @@ import {
 
 /** Holds 1 mm on a whole ellipse of 50 km radius. */
 const MOST_CHORDS = 16_384;
+/** A smaller bulge is rounding noise, with a centre too far off to compute from. */
+const LEAST_BULGE = 1e-8;
 
 /** The anticlockwise sweep between two angles: 360 where they are whole turns apart. */
 export function sweepBetween(start: number, end: number): number {
@@ -71,21 +74,33 @@ export function pathOfArc(arc: ArcFigure): PathFigure {
   return { kind: 'path', vertices, bulges: [bulge, bulge, 0], closed: false };
 }
 
-/** Bulges stay exact unless the transform makes ellipses of them. */
-export function transformPath(path: PathFigure, transform: Transform, tolerance: number): Path {
+/** False where the transform makes ellipses of the path's arcs. */
+export const staysExact = (path: PathFigure, transform: Transform): boolean =>
+  !path.bulges || keepsCircles(transform);
+
+/** For a path that stays exact. */
+export function transformPath(path: PathFigure, transform: Transform): Path {
   const { bulges } = path;
   const vertices =
     transform === IDENTITY
       ? path.vertices
       : path.vertices.map((vertex) => transformPoint(transform, vertex));
   if (!bulges) return { vertices };
-  if (keepsCircles(transform)) {
-    return { vertices, bulges: areaScale(transform) > 0 ? bulges : reversedBulges(bulges) };
-  }
+  return { vertices, bulges: areaScale(transform) > 0 ? bulges : reversedBulges(bulges) };
+}
+
+export function* flattenPath(
+  path: PathFigure,
+  transform: Transform,
+  tolerance: number,
+): Work<Coord[]> {
+  const { vertices, bulges, closed } = path;
   const flat: Coord[] = [];
-  forEachEdge(path, (from, to, bulge, index) => {
-    flat.push(vertices[index]);
-    if (bulge === 0) return;
+  for (const [index, from] of vertices.entries()) {
+    flat.push(transformPoint(transform, from));
+    const to = vertices[closed ? (index + 1) % vertices.length : index + 1];
+    const bulge = bulges?.[index] ?? 0;
+    if (!to || Math.abs(bulge) < LEAST_BULGE || samePlace(from, to)) continue;
     const arc = arcOfEdge(from[0], from[1], to[0], to[1], bulge);
     const figure: ArcFigure = {
       kind: 'arc',
@@ -94,11 +109,10 @@ export function transformPath(path: PathFigure, transform: Transform, tolerance:
       start: toDegrees(arc.startAngle),
       sweep: toDegrees(arc.sweep),
     };
-    // A bulge that is only rounding noise has a centre too far off to compute from.
-    if (Math.abs(bulge) < 1e-8) return;
     for (const vertex of flattenArc(figure, transform, tolerance).slice(1, -1)) flat.push(vertex);
-  });
-  return { vertices: path.closed ? flat : flat.concat(vertices.slice(-1)) };
+    yield checkSize({ entities: 1, vertices: flat.length });
+  }
+  return flat;
 }
 
 /** The same arcs, turning the other way. */

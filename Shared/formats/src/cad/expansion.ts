@@ -1,4 +1,3 @@
-import { shapeProblem } from '@cad-gis-field/core/geometry';
 import type { Attributes, EntityStyle, LineType, Shape } from '@cad-gis-field/core/model';
 import type { ReadEntity } from '../reader';
 import { WHITE } from './appearance';
@@ -13,12 +12,13 @@ import {
   type Work,
 } from './drawing';
 import type { LayerTable } from './layerTable';
-import { drawFigure, isQuick, quickShape } from './shapes';
+import { asQuick, drawFigure, quickShape } from './shapes';
 import { SurveyBlocks } from './surveyBlocks';
 import {
   compose,
   direction,
   IDENTITY,
+  isUsable,
   placement,
   transformPoint,
   transformVector,
@@ -93,9 +93,10 @@ export class Expansion {
 
   private *draw(entities: CadEntity[], setting: Setting): Work {
     const { tolerance } = this.settings;
+    const canDraw = isUsable(setting.transform);
     for (let index = 0; index < entities.length; index++) {
       const entity = entities[index];
-      const { figure } = entity;
+      const figure = canDraw ? entity.figure : undefined;
       // These are a dimension's definition points, which nobody surveyed.
       if (setting.annotation && figure?.kind === 'point') continue;
       const own = this.layers.named(entity.layer);
@@ -104,8 +105,9 @@ export class Expansion {
       if (figure?.kind === 'insert') yield* this.insert(entity, figure, layer, setting);
       else if (figure) {
         const transform = compose(setting.transform, entity.plane);
-        if (isQuick(figure)) {
-          const shape = quickShape(figure, transform, tolerance);
+        const quick = asQuick(figure, transform);
+        if (quick) {
+          const shape = quickShape(quick, transform, tolerance);
           if (shape) this.add(shape, entity, layer, setting);
         } else {
           const take = (shape: Shape): void => this.add(shape, entity, layer, setting);
@@ -145,7 +147,7 @@ export class Expansion {
     if (attributes.length > 0 && !figure.array && !setting.annotation) {
       const position = transformPoint(compose(outer.transform, plane), figure.position);
       const point = this.surveyBlocks.pointOf(attributes, block, position);
-      if (point) return shapeProblem(point) ? undefined : this.add(point, entity, layer, setting);
+      if (point) return this.add(point, entity, layer, setting);
     }
 
     const along = direction(figure.rotation);

@@ -7,8 +7,15 @@ import {
 } from '@cad-gis-field/core/geometry';
 import type { Coord, Path, Shape } from '@cad-gis-field/core/model';
 import { areaShape, polygonOf, SAME_VERTEX } from './areas';
-import { flattenArc, flattenEllipse, pointOfArc, transformPath } from './conics';
-import type { ArcFigure, DrawnFigure, Figure, TextFigure, Work } from './drawing';
+import {
+  flattenArc,
+  flattenEllipse,
+  flattenPath,
+  pointOfArc,
+  staysExact,
+  transformPath,
+} from './conics';
+import type { ArcFigure, DrawnFigure, TextFigure, Work } from './drawing';
 import { flattenSpline } from './splines';
 import {
   areaScale,
@@ -21,7 +28,7 @@ import {
   type Transform,
 } from './transform';
 
-type QuickFigure = Extract<Figure, { kind: 'point' | 'path' | 'arc' | 'ellipse' | 'text' }>;
+type QuickFigure = Extract<DrawnFigure, { kind: 'point' | 'path' | 'arc' | 'ellipse' | 'text' }>;
 
 const MIRRORED_ALIGN = { left: 'right', center: 'center', right: 'left' } as const;
 const MIRRORED_ANCHOR = { bottom: 'top', middle: 'middle', top: 'bottom' } as const;
@@ -98,14 +105,19 @@ function textShape(figure: TextFigure, transform: Transform): Shape | undefined 
   return { type: 'text', geometry, text: figure.text };
 }
 
-function uncheckedShape(figure: QuickFigure, transform: Transform, tolerance: number) {
+/** For a figure that is quick. Undefined where it leaves nothing in plan. */
+export function quickShape(
+  figure: QuickFigure,
+  transform: Transform,
+  tolerance: number,
+): Shape | undefined {
   switch (figure.kind) {
     case 'point': {
       const position = transformPoint(transform, figure.position);
-      return { type: 'point', geometry: { position } } as const;
+      return { type: 'point', geometry: { position } };
     }
     case 'path':
-      return pathShape(transformPath(figure, transform, tolerance), figure.closed);
+      return pathShape(transformPath(figure, transform), figure.closed);
     case 'arc':
       return arcShape(figure, transform, tolerance);
     case 'ellipse':
@@ -115,23 +127,19 @@ function uncheckedShape(figure: QuickFigure, transform: Transform, tolerance: nu
   }
 }
 
-/** Whether the figure makes one shape with no need of a pause. */
-export const isQuick = (figure: Figure): figure is QuickFigure =>
-  figure.kind === 'path' ||
-  figure.kind === 'text' ||
-  figure.kind === 'point' ||
-  figure.kind === 'arc' ||
-  figure.kind === 'ellipse';
-
-/** Undefined where the figure leaves nothing in plan. */
-export function quickShape(
-  figure: QuickFigure,
-  transform: Transform,
-  tolerance: number,
-): Shape | undefined {
-  const shape = uncheckedShape(figure, transform, tolerance);
-  // A scale can overflow a coordinate, or shrink a size to nothing.
-  return shape && transform !== IDENTITY ? storable(shape) : shape;
+/** The figure, if it makes one shape with no need of a pause. */
+export function asQuick(figure: DrawnFigure, transform: Transform): QuickFigure | undefined {
+  switch (figure.kind) {
+    case 'path':
+      return staysExact(figure, transform) ? figure : undefined;
+    case 'text':
+    case 'point':
+    case 'arc':
+    case 'ellipse':
+      return figure;
+    default:
+      return undefined;
+  }
 }
 
 /** Hands each of a figure's shapes to `take`. */
@@ -141,19 +149,24 @@ export function* drawFigure(
   tolerance: number,
   take: (shape: Shape) => void,
 ): Work {
+  const quick = asQuick(figure, transform);
   let shape: Shape | undefined;
-  if (isQuick(figure)) shape = quickShape(figure, transform, tolerance);
-  else if (figure.kind === 'area') shape = storable(yield* areaShape(figure, transform, tolerance));
-  else if (figure.kind === 'spline') {
+  if (quick) shape = quickShape(quick, transform, tolerance);
+  else if (figure.kind === 'area') shape = yield* areaShape(figure, transform, tolerance);
+  else if (figure.kind === 'path') {
+    shape = pathShape(
+      { vertices: yield* flattenPath(figure, transform, tolerance) },
+      figure.closed,
+    );
+  } else if (figure.kind === 'spline') {
     const vertices = yield* flattenSpline(figure, transform, tolerance);
     const last = vertices.length - 1;
     const returns = last > 1 && distanceBetween(vertices[0], vertices[last]) < SAME_VERTEX;
     if (figure.closed && returns) vertices.pop();
     shape = pathShape({ vertices }, figure.closed);
-    shape &&= storable(shape);
   } else if (figure.kind === 'group') {
     for (const part of figure.figures) yield* drawFigure(part, transform, tolerance, take);
-  } else {
+  } else if (figure.kind === 'mesh') {
     for (let index = 0; index < figure.faceCount; index++) {
       const face = { kind: 'path', vertices: figure.face(index), closed: true } as const;
       yield* drawFigure(face, transform, tolerance, take);

@@ -1,4 +1,5 @@
 import type { Coord } from '@cad-gis-field/core/model';
+import { checkSize } from './blockLimits';
 import type { SplineFigure, Work } from './drawing';
 import { curvesThroughFitPoints } from './fitSpline';
 import {
@@ -114,7 +115,9 @@ export function* flattenSpline(
         const [left, right] = halves(piece.curve);
         const halvings = piece.halvings + 1;
         pending.push({ curve: right, halvings }, { curve: left, halvings });
-      } else if (points.push(piece.curve[piece.curve.length - 1].point) % 64 === 0) yield;
+      } else if (points.push(piece.curve[piece.curve.length - 1].point) % 64 === 0) {
+        yield checkSize({ entities: 1, vertices: points.length });
+      }
     }
   }
   const given = spline.controls[0] ?? spline.fitPoints[0];

@@ -9,7 +9,7 @@ import { coordOf, type Coord } from '@cad-gis-field/core/model';
 import { foldText, parseDecimal } from '@cad-gis-field/core/values';
 import type { ReadEntity } from '../reader';
 import type { CadAttribute, CadBlock } from './drawing';
-import { isQuick, quickShape } from './shapes';
+import { drawFigure } from './shapes';
 import { IDENTITY } from './transform';
 
 type Field = 'pointId' | 'number' | 'height' | 'code' | 'description';
@@ -30,7 +30,7 @@ const TAG_PATTERNS: [Field, RegExp][] = [
   ['code', /^(point|pt|punkt)?(code|cod|kod|kode|codigo|codice)$/],
   ['description', /^(point|pt)?(desc|descr|description|descripcion|beschreibung)$/],
 ];
-const MOST_MARK_ENTITIES = 200;
+const MOST_MARK_PARTS = 200;
 /** How far a height's label may be from the height itself, through rounding. */
 const LABEL_ROUNDING = 0.051;
 
@@ -41,15 +41,16 @@ function fieldOfTag(tag: string): Field | undefined {
 
 /** Whether the block is a symbol centred on its insertion point, and so holds no place but that. */
 function isMark({ entities, base }: CadBlock): boolean {
-  if (entities.length > MOST_MARK_ENTITIES) return false;
+  if (entities.length > MOST_MARK_PARTS) return false;
   const bounds = emptyBounds();
   for (const { figure, plane = IDENTITY } of entities) {
-    if (figure?.kind === 'insert') return false;
-    if (!figure || !isQuick(figure) || figure.kind === 'text') continue;
-    const shape = quickShape(figure, plane, Infinity);
-    if (shape) includeShape(bounds, shape);
+    if (!figure || figure.kind === 'text') continue;
+    if (figure.kind === 'insert') return false;
+    const work = drawFigure(figure, plane, Infinity, (shape) => includeShape(bounds, shape));
+    for (let steps = 0; !work.next().done; steps++) if (steps > MOST_MARK_PARTS) return false;
   }
-  if (isEmptyBounds(bounds)) return true;
+  // With nothing drawn but its number, it is a label.
+  if (isEmptyBounds(bounds)) return false;
   const size = Math.max(bounds[2] - bounds[0], bounds[3] - bounds[1]);
   return distanceBetween(boundsCentre(bounds), base) <= size / 4;
 }

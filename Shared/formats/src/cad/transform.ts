@@ -110,3 +110,9 @@ export function keepsCircles(transform: Transform): boolean {
   const distortion = Math.hypot(x[0] - side * y[1], x[1] + side * y[0], x[2], y[2]);
   return distortion < 1e-9 * lengthOf(x);
 }
+
+/** False where nested scales would overflow a coordinate, or shrink a size to nothing. */
+export function isUsable({ x, y, z, origin }: Transform): boolean {
+  const squares = [dot(x, x), dot(y, y), dot(z, z)];
+  return Math.min(...squares) > 1e-60 && Math.max(...squares, dot(origin, origin)) < 1e60;
+}

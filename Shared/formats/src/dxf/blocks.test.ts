@@ -202,6 +202,10 @@ describe('attributes', () => {
     expect(positions(entitiesOf(await readBytes(Buffer.from(bytes))))).toEqual([position]);
   });
 
+  it('leave a bare number as a label', async () => {
+    expect(await placed([], attribute('NR', '101/2'))).toMatchObject([{ text: '101/2' }]);
+  });
+
   it('leave a numbered outline whole', async () => {
     const shapes = await placed(
       polyline(rectangle(0, 0, 40, 25), 70, 1),
@@ -247,6 +251,15 @@ describe('limits', () => {
     await expect(placed(long, 70, 200, 71, 200, 44, 1, 45, 1)).rejects.toThrow(
       '10 million vertices',
     );
+  });
+
+  it('skip what a scale would overflow', async () => {
+    const huge = [41, 1e90, 42, 1e90];
+    const nested = [0, 1, 2].map((level) =>
+      block(`B${level}`, level ? insert(`B${level - 1}`, [0, 0], huge) : point(1e90, 1)),
+    );
+    const reading = await read(blocks(nested), entities(insert('B2', [0, 0], huge)));
+    expect(reading).toMatchObject({ layers: [], skipped: { 0: { INSERT: 2 } } });
   });
 
   it('let a long expansion be cancelled', async () => {
