@@ -136,6 +136,17 @@ describe('features', () => {
     expect(entitiesOf(await read(feature(point(1, 2), properties)))[0].point).toEqual(expected);
   });
 
+  it("reads Python's NaN as no value", async () => {
+    const file = JSON.stringify(
+      collection(feature(point(1, 2, 7), { a: 7, b: 'NaN,]' }), feature(point(7, 2))),
+    );
+    const reading = await read(file.replaceAll('7', 'NaN'));
+    expect(entitiesOf(reading).map((e) => [e.geometry.position, e.attributes])).toEqual([
+      [[1, 2], { b: 'NaN,]' }],
+    ]);
+    expect(reading.skipped).toEqual({ '': { Point: 1 } });
+  });
+
   it('takes simplestyle colours', async () => {
     const [entity] = entitiesOf(await read(feature(point(1, 2), { 'marker-color': '#F80' })));
     expect(entity.style).toEqual({ color: '#ff8800' });
@@ -166,7 +177,7 @@ describe('bad input', () => {
   });
 
   it.each([
-    [whole.replace('3,4', 'NaN,4'), 'after 1 readable features'],
+    [whole.replace('3,4', '3 4'), 'after 1 readable features'],
     [`${whole}}`, 'not valid JSON'],
     ['ID,E,N', 'not valid JSON'],
     ['{"name":"package"}', 'no GeoJSON features'],

@@ -3,24 +3,10 @@ import { headText, readText } from '../text';
 import { FeatureCollector } from './collector';
 import { epsgOfCrsMember } from './crsMember';
 import { FeatureCutter } from './featureCutter';
-import { isObject, type JsonObject } from './json';
+import { isObject, parseObject, type JsonObject } from './json';
 import { geoJsonProblem } from './problems';
 import { attributesOf, styleOf } from './properties';
 import { shapesOf } from './shapes';
-
-const isUnsafe = (value: unknown): boolean =>
-  typeof value === 'number' && Math.abs(value) > Number.MAX_SAFE_INTEGER;
-
-/** Keeps every digit of a number that is too long for a double, as cadastral keys can be. */
-function parseExactly(json: string): JsonObject {
-  const object = JSON.parse(json) as JsonObject;
-  const properties = isObject(object.properties) ? Object.values(object.properties) : [];
-  if (!isUnsafe(object.id) && !properties.some(isUnsafe)) return object;
-  const quoted = json.replace(/"(?:[^"\\]|\\.)*"|:\s*(\d{16,})(?=\s*[,}])/g, (token, digits) =>
-    digits ? `:"${digits}"` : token,
-  );
-  return JSON.parse(quoted) as JsonObject;
-}
 
 class Features {
   readonly collector = new FeatureCollector();
@@ -88,12 +74,8 @@ export const geoJsonReader: Reader = {
     const features = new Features();
     const malformed = (): Error => geoJsonProblem('malformed', { count: features.count });
     const cutter = new FeatureCutter((json) => {
-      let object: JsonObject;
-      try {
-        object = parseExactly(json);
-      } catch {
-        throw malformed();
-      }
+      const object = parseObject(json);
+      if (!object) throw malformed();
       features.add(object);
     }, malformed);
     const { questions } = await readText(source, { answers, pace }, (text) => cutter.push(text));

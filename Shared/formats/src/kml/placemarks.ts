@@ -57,7 +57,7 @@ export class Placemarks {
       if (contents.entities.length === 0) continue;
       const layer = layers.get(name) ?? { name, visible: false, entities: [] };
       layers.set(name, layer);
-      layer.visible ||= folder.visible;
+      layer.visible ||= path.every(({ visible }) => visible);
       for (const entity of contents.entities) layer.entities.push(entity);
     }
     return { ...this.collector.system(), layers: [...layers.values()], found, skipped };

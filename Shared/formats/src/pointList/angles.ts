@@ -1,3 +1,5 @@
+import { usualForm } from './numbers';
+
 export interface Angle {
   degrees: number;
   /** Which coordinate its hemisphere letter makes it. */
@@ -15,7 +17,7 @@ const ANGLE = new RegExp(
 
 /** Decimal degrees, or degrees with minutes and perhaps seconds; signed or with a hemisphere. */
 export function parseAngle(cell: string): Angle | undefined {
-  const text = cell
+  const text = usualForm(cell)
     .replace(/^'/, '')
     .replace(/[º˚]/g, '°')
     .replace(/[′’´]/g, "'")

@@ -21,7 +21,7 @@ export function plainText(cell: string): string {
   if (cell[0] === '=' && /^="[^"]*"$/.test(cell)) return cell.slice(2, -1);
   if (!cell.endsWith('----')) return cell;
   const words = cell.split(' ');
-  while (/^(-{4,})?$/.test(words.at(-1) ?? 'none left')) words.pop();
+  while (words.length > 0 && /^(-{4,})?$/.test(words[words.length - 1])) words.pop();
   return words.join(' ');
 }
 

@@ -47,9 +47,10 @@ export function readColumnName(name: string): ColumnName {
       : words.KINDS.find(([, set]) => has(set))?.[0];
   const named = words.UNITS.find(([, set]) => has(set))?.[0];
   const unit = named === 'ft' && has(words.US_FOOT) ? 'ftUS' : named;
-  const packed = has(words.PACKED_DEGREES);
+  const packed = has(words.PACKED_DEGREES) || says('sec', 'seconds', 'ss') || /°.*['′]/.test(name);
   return {
-    kind,
+    // The D of PNEZD holds what this app calls the code.
+    kind: name === 'D' ? 'code' : kind,
     exact: all.every((word) => KNOWN.some((set) => set.has(word))),
     unit,
 

@@ -10,7 +10,7 @@ const ROW = '7;5400200.5;500100.25;310.75;IP';
 describe('headers', () => {
   it.each([
     'Point ID;Northing (m);Easting (m);Elevation (m);Feature Code',
-    'P;N;E;Z;Code',
+    'P;N;E;Z;D',
     '# name;north_etrs89;east_etrs89;height;code',
     'PointNumber;GridNorthing;GridEasting;Elev.;FCode',
     'Pkt.-Nr.;Hochwert [m];Rechtswert [m];Höhe [m];Punktcode',
@@ -139,6 +139,7 @@ describe('columns without a header', () => {
     ['7,500100.25,5400200.5,IP', ['7', 500100.25, 5400200.5, undefined, 'IP']],
     ['7,500100.25,5400200.5,-9999,IP', ['7', 500100.25, 5400200.5, undefined, 'IP']],
     ['10010007,500100,5400200,310', ['10010007', 500100, 5400200, 310, '']],
+    ['7.0,10.5,20.25', ['7.0', 10.5, 20.25, undefined, '']],
     ['7,10.5,20.25,310.75,12', ['7', 10.5, 20.25, 310.75, '12']],
   ])('reads %s', async (file, point) => {
     const reading = await readList(file, { axes: 'en' });
@@ -146,12 +147,15 @@ describe('columns without a header', () => {
     expect(asksOf(reading)).toEqual([]);
   });
 
-  it.each(['7,100,200', '7,1.5,2.5,12', '7,1.5,2.5,3.5,0.02,0.02', '7,12,1.5,2.5,3.5'])(
-    'asks about %s',
-    async (file) => {
-      expect(asksOf(await readList(file))).toEqual(['columns', 'axes']);
-    },
-  );
+  it.each([
+    '7,100,200',
+    'nr;y\n101;36935.125',
+    '7,1.5,2.5,12',
+    '7,1.5,2.5,3.5,0.02,0.02',
+    '7,12,1.5,2.5,3.5',
+  ])('asks about %s', async (file) => {
+    expect(asksOf(await readList(file))).toEqual(['columns', 'axes']);
+  });
 
   it('follows the answers', async () => {
     const columns = ['h', 'skip', 'n', 'e', 'id'];

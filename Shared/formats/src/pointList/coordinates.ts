@@ -2,7 +2,7 @@ import { DRAWING_UNITS, type Answers, type DrawingUnit, type Question } from '..
 import { parseAngle, unpackAngle } from './angles';
 import { filledCells, isNoHeight } from './cells';
 import type { Layout } from './layout';
-import { numberStyleOf, readNumber, unitOfNumber } from './numbers';
+import { faultOfText, numberStyleOf, readNumber, unitOfNumber } from './numbers';
 import type { RowFault } from './problems';
 
 /** Reads the cells of a table's coordinate columns, in the notation that the table uses. */
@@ -79,7 +79,7 @@ function anglesOf(layout: Layout, answers: Answers): Omit<Coordinates, 'height'>
   const horizontal: Coordinates['horizontal'] = (cell, axis) => {
     const quick = cell.includes('.') ? Number(cell) : NaN;
     const angle = Number.isNaN(quick) ? parseAngle(cell) : { degrees: quick, bare: true };
-    if (!angle) return cell === '' ? 'missing' : 'angle';
+    if (!angle) return faultOfText(cell, 'angle');
     if (angle.axis && angle.axis !== axis) return 'hemisphere';
     let { degrees } = angle;
     if (Math.abs(degrees) > (axis === 'e' ? 180 : 90)) return 'angleRange';

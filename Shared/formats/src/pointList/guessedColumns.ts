@@ -34,7 +34,9 @@ function describe(rows: string[][], index: number): Column {
   return {
     cells,
     numeric: values.length > 0 && values.length >= cells.filter((c) => !isNoHeight(c)).length / 2,
-    fine: shareOf(values, isFineValue) >= 0.3,
+    // Some programs write the IDs 1, 2, 3 as 1.0, 2.0, 3.0.
+    fine:
+      shareOf(values, isFineValue) >= 0.3 && (index > 0 || !values.every((v) => /[.,]0$/.test(v))),
     large: median(sizesOf(values)) >= 10_000,
   };
 }
@@ -70,7 +72,7 @@ export function guessColumns(dataRows: string[][], separator: string): ColumnCho
   const [first, second, third] = columns.slice(at);
   const roles = columns.map((): ColumnRole => 'skip');
   roles.splice(at, 2, 'e', 'n');
-  let sure = (first.fine && second.fine) || (first.large && second.large) || width === 2;
+  let sure = (first.fine && second.fine) || (first.large && second.large);
 
   for (let i = 0; i < at; i++) {
     const { cells, fine, numeric } = columns[i];

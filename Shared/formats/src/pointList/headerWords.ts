@@ -65,6 +65,12 @@ export const SEA_LEVEL =
   setOf(`orthometric ortho orthometrisch orthometrische ortométrica ortometrik
   orthométrique msl amsl asl sea nn nhn dhhn nap ngf ahd navd ngvd odn egm eoma bpv slm snm moh`);
 
+/** What a spreadsheet calls the row below a table. */
+export const SUMMARY =
+  setOf(`total totals subtotal sum average avg min max minimum maximum summe gesamt
+  mittelwert somme moyenne suma promedio totale totaal razem celkem összesen toplam итого всего summa
+  yhteensä`);
+
 /** Words that leave a column's meaning as it is. */
 export const NEUTRAL = setOf(`grid local global utm gk mga eov rd lambert wgs etrs nad gda itrf epsg
   coord coords coordinate coordinates koordinate koordinat koordinatı koord coordonnée coordenada

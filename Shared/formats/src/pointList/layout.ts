@@ -1,3 +1,4 @@
+import { findCrs } from '@cad-gis-field/core/crs';
 import type { Answers, AxisOrder, ColumnRole, Question } from '../reader';
 import { isMarkedAngle, parseAngle } from './angles';
 import { filledCells, isValue, median, shareOf, sizesOf } from './cells';
@@ -35,7 +36,12 @@ function chooseColumns(
   separator: string,
   header: Header | undefined,
 ): ColumnChoice {
-  const named = header && chooseNamedColumns(header.names, rows);
+  let named = header && chooseNamedColumns(header.names, rows);
+  if (header && named && isGeocentric(rows, named.roles)) {
+    const { roles } = named;
+    const others = header.names.map((name, i) => (/^[enh]$/.test(roles[i]) ? 'ECEF' : name));
+    named = chooseNamedColumns(others, rows) ?? named;
+  }
   if (named && separator !== SPACES) return named;
   const guessed = guessColumns(rows, separator);
   if (!header) return guessed;
@@ -57,14 +63,15 @@ function answeredColumns(roles: ColumnRole[], width: number, separator: string):
   return { roles: all, sure: true, axesNamed: true };
 }
 
-function looksGeographic(columns: string[][]): boolean {
+/** For columns whose names do not say. A local grid can look the same, so answers overrule it. */
+function looksGeographic(columns: string[][], { epsg, units }: Answers): boolean {
   const cells = columns.flat();
   if (shareOf(cells, (cell) => !glanceAtNumber(cell) && isMarkedAngle(cell)) >= 0.5) return true;
+  const kind = epsg === undefined ? undefined : findCrs(epsg)?.kind;
   const sizes = columns.map(sizesOf);
-  const [smaller, larger] = sizes.map(median).sort((a, b) => a - b);
-  if (smaller > 90 || larger > 180 || shareOf(sizes.flat(), (size) => size > 180) > 0.1) {
-    return false;
-  }
+  const within = (limit: number) => (all: number[]) => shareOf(all, (size) => size > limit) < 0.02;
+  if (!sizes.every(within(180)) || !sizes.some(within(90))) return false;
+  if (kind || units) return kind === 'geographic';
   const decimals = median(cells.map((cell) => glanceAtNumber(cell)?.decimals ?? 0));
   // No one lists grid points that all lie within a metre.
   const huddled = sizes.every((all) => all.length > 1 && Math.max(...all) - Math.min(...all) < 1);
@@ -114,11 +121,14 @@ export function layoutOf(sample: Row[], options: TableOptions, answers: Answers)
   const rows = data.filter((cells) => isValue(cells[first]) && isValue(cells[second]));
   if (!answers.columns && isGeocentric(rows, roles)) throw listProblem('geocentric');
   const columns = [filledCells(rows, first), filledCells(rows, second)];
-  const kind = names[first].kind ?? 'x';
+  const { kind } = names[first];
   const geographic =
     kind === 'latitude' ||
     kind === 'longitude' ||
-    ((kind === 'x' || kind === 'y') && !names[first].unit && looksGeographic(columns));
+    (kind !== 'east' &&
+      kind !== 'north' &&
+      !names[first].unit &&
+      looksGeographic(columns, answers));
 
   const named = roles[first] === 'e' ? 'en' : 'ne';
   const known =

@@ -31,11 +31,15 @@ export function namesCoordinates(names: string[]): boolean {
   return PAIRS.some((pair) => pair.every((side) => kinds.some((kind) => side.includes(kind!))));
 }
 
+/** A receiver without a grid may write zeros in its columns. */
+const holdsNumbers = (cells: string[]): boolean =>
+  cells.some((cell) => /[1-9]/.test(cell)) && shareOf(cells, isValue) >= 0.5;
+
 function describe(names: string[], rows: string[][]): Column[] {
   return names.map((name, index) => ({
     ...readColumnName(name),
     index,
-    filled: shareOf(filledCells(rows, index), isValue) >= 0.5,
+    filled: holdsNumbers(filledCells(rows, index)),
   }));
 }
 
@@ -47,12 +51,13 @@ function claimants(columns: Column[], kinds: ColumnKind[]): Column[] {
   return all.filter((column) => rank(column) === best);
 }
 
-/** Undefined where the header names no pair of coordinates that the rows fill. */
+/** Undefined where the header names no pair of coordinates. */
 export function chooseNamedColumns(names: string[], rows: string[][]): ColumnChoice | undefined {
   const columns = describe(names, rows);
-  const pair = PAIRS.map((sides) => sides.map((kinds) => claimants(columns, kinds))).find((sides) =>
-    sides.every(([first]) => first?.filled),
-  );
+  const pairs = PAIRS.map((sides) => sides.map((kinds) => claimants(columns, kinds)));
+  const pair =
+    pairs.find((sides) => sides.every(([first]) => first?.filled)) ??
+    pairs.find((sides) => sides.every(([first]) => first?.exact));
   if (!pair) return undefined;
   const [[east, ...otherEasts], [north, ...otherNorths]] = pair;
   const roles = names.map((): ColumnRole => 'skip');

@@ -24,8 +24,20 @@ interface Written {
   eitherWay: boolean;
 }
 
+/** Full-width digits become plain ones, and a trailing minus a leading one. */
+export function usualForm(cell: string): string {
+  const narrow = cell.replace(/[\uff0b-\uff19]+/g, (digits) => digits.normalize('NFKC'));
+  return narrow.endsWith('-') ? narrow.replace(/^([\d.,]+)-$/, '-$1') : narrow;
+}
+
+/** Why a cell is no number. */
+export function faultOfText(cell: string, otherwise: RowFault): RowFault {
+  if (cell === '') return 'missing';
+  return /^\([\d.,]+\)$/.test(cell) ? 'brackets' : otherwise;
+}
+
 function takeApart(cell: string): Written | undefined {
-  const number = NUMBER.exec(cell);
+  const number = NUMBER.exec(cell) ?? NUMBER.exec(usualForm(cell));
   if (!number) return undefined;
   const [, sign, , exponent, suffix] = number;
   const digits = number[2].trimEnd();
@@ -88,7 +100,7 @@ export function readNumber(
   }
 
   const written = takeApart(cell);
-  if (!written) return cell === '' ? 'missing' : 'notNumber';
+  if (!written) return faultOfText(cell, 'notNumber');
   const { whole, fraction, exponent = '0', decimalMark, groupMark } = written;
   if (written.unit && written.unit !== unit) return 'unit';
   if (Number(exponent) > fraction.length) return 'rounded';

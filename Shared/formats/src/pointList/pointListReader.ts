@@ -1,6 +1,7 @@
 import type { Answers, Reader, Reading } from '../reader';
 import { headText, readText } from '../text';
 import { holdsTwoValues, isFineValue, shareOf } from './cells';
+import { namesCoordinates } from './namedColumns';
 import { PointTable } from './pointTable';
 import { SAMPLE_ROWS, SPACES, type Row } from './row';
 import { LineSplitter, RowSplitter } from './rowSplitter';
@@ -47,15 +48,16 @@ export const pointListReader: Reader = {
   recognises(head) {
     const text = headText(head);
     // Markup, JSON and NMEA logs are full of numbers too.
-    if (/^\s*(<[?!\w]|[{[]\s*["{[])|^\$G[A-Z]{4},/m.test(text.slice(0, 2000))) return false;
-    if (/\0[^\0]/.test(text)) return false;
+    if (/^\s*(<[?!]|[{[]\s*["{[])/.test(text) || /^\$G[A-Z]{4},|\0[^\0]/m.test(text)) return false;
     const lines = text
       .split(/[\r\n]/)
       .filter(isFilled)
       .slice(0, SAMPLE_ROWS);
     const rows = splitAll(lines, chooseSeparator(lines)).map(({ cells }) => cells);
     const fine = shareOf(rows, (cells) => cells.filter(isFineValue).length >= 2);
-    return fine >= 0.05 || shareOf(rows, holdsTwoValues) >= 0.3;
+    if (fine >= 0.05 || shareOf(rows, holdsTwoValues) >= 0.3) return true;
+    // A header alone is a list too, so that its refusal can say what it lacks.
+    return lines.slice(0, 5).some((line) => namesCoordinates(line.split(/[,;|\t]/)));
   },
 
   async read(source, answers, pace) {

@@ -8,13 +8,13 @@ import {
   type ReadEntity,
   type Reading,
 } from '../reader';
-import { isFineValue, isValue } from './cells';
+import { isFineValue } from './cells';
 import { coordinatesOf, type Coordinates } from './coordinates';
-import { isUnitsRow, namesOf, statedEpsg } from './header';
+import { statedEpsg } from './header';
 import { layoutOf, type Layout } from './layout';
-import { chooseNamedColumns, namesCoordinates } from './namedColumns';
+import { isRepeatedHeader, isSummary, mayBeData } from './otherRows';
 import { listProblem, reasonFor, type RowFault } from './problems';
-import { isComment, SAMPLE_ROWS, SPACES, type Row, type TableOptions } from './row';
+import { isComment, SAMPLE_ROWS, type Row, type TableOptions } from './row';
 import { rowReaderFor } from './rowReader';
 import { angleJoinerFor } from './spreadAngles';
 import { refuseMixedZones } from './zones';
@@ -28,6 +28,8 @@ export class PointTable {
   private readonly coordinates: Coordinates;
   private readonly readCells: (cells: string[]) => ReadEntity | RowFault;
   private readonly epsg: number | null;
+  /** Another answer may read every row, so an empty reading is better than a refusal. */
+  private readonly mayBeAnsweredOtherwise: boolean;
   private readonly zoneColumn: number;
   private readonly zones = new Set<string>();
   private readonly systems = new Set<string>();
@@ -44,6 +46,10 @@ export class PointTable {
     );
     this.coordinates = coordinatesOf(this.layout, answers);
     this.readCells = rowReaderFor(this.layout, this.coordinates);
+    this.mayBeAnsweredOtherwise =
+      (answers.columns ?? answers.angles) !== undefined ||
+      (this.layout.geographic && answers.axes !== undefined) ||
+      this.layout.questions.some(({ topic, settled }) => topic === 'columns' && !settled);
     this.zoneColumn = this.layout.geographic ? -1 : this.layout.roles.indexOf('zone');
     // A title may name the system that the points came from, or are meant for.
     const epsg = statedEpsg(sample);
@@ -59,16 +65,19 @@ export class PointTable {
     if (row.line < headerLine || ((first === '#' || first === '/') && isComment(row.text))) {
       const fault = row.line < headerLine ? 'aboveHeader' : 'commented';
       if (row.cells.filter(isFineValue).length >= 2) this.refuse(row, fault);
-      else if (row.line > headerLine) this.isRepeatedHeader(row);
+      else if (row.line > headerLine) isRepeatedHeader(row, this.layout);
       return;
     }
-    const result = this.readCells(row.cells);
+    const result = isSummary(row) ? 'summary' : this.readCells(row.cells);
     if (typeof result !== 'string') {
       this.entities.push(result);
       const { crsAt } = this.layout.system;
       if (crsAt >= 0 && row.cells[crsAt]) this.systems.add(row.cells[crsAt]);
       if (this.zoneColumn >= 0) this.zones.add(row.cells[this.zoneColumn] ?? '');
-    } else if (!this.isRepeatedHeader(row) && this.mayBeData(row)) {
+    } else if (
+      !isRepeatedHeader(row, this.layout) &&
+      mayBeData(row, this.layout, headerLine > 0 || this.entities.length > 0)
+    ) {
       this.refuse(row, result);
     }
     if (this.entities.length + this.badRows.length > LIMITS.entities)
@@ -80,8 +89,8 @@ export class PointTable {
     if (entities.length === 0) {
       if (badRows.length === 0) throw listProblem('noPoints');
       const { line, text, reason } = badRows[0];
-      // While the columns are in doubt, another choice may read every row.
-      if (!this.columnsAreOpen)
+
+      if (!this.mayBeAnsweredOtherwise)
         throw listProblem('noneReadable', { line, text, reason: reason.message });
     }
     refuseMixedZones(this.zones);
@@ -104,42 +113,8 @@ export class PointTable {
     };
   }
 
-  private get columnsAreOpen(): boolean {
-    return this.layout.questions.some(({ topic, settled }) => topic === 'columns' && !settled);
-  }
-
   private refuse({ line, text }: Row, fault: RowFault): void {
     this.badRows.push({ line, text: text.slice(0, SHOWN_CHARACTERS), reason: reasonFor(fault) });
-  }
-
-  /** Throws where a later header puts the coordinates in other columns. */
-  private isRepeatedHeader(row: Row): boolean {
-    const { header, separator } = this.layout;
-    if (!header || row.cells.some(isValue)) return false;
-    const names = namesOf(row, separator);
-    if (String(names) === String(header.names)) return true;
-    if (names.length < header.names.length - 1 || !namesCoordinates(names)) return false;
-    const placesIn = (all: string[]): string => {
-      const roles = chooseNamedColumns(all, [all.map(() => '0')])?.roles;
-      return String([roles?.indexOf('e'), roles?.indexOf('n')]);
-    };
-    if (placesIn(names) === placesIn(header.names)) return true;
-    throw listProblem('headerChanges', { line: row.line });
-  }
-
-  /** Tells a damaged row from a title, a remark or a footer. */
-  private mayBeData({ cells, text }: Row): boolean {
-    const { roles, separator } = this.layout;
-    if (cells.filter(isValue).length >= 2) return true;
-    if ((text.match(/\d[.,]\d\d+(?![\d.])/g) ?? []).length >= 2) return true;
-    const pair = [cells[roles.indexOf('e')] ?? '', cells[roles.indexOf('n')] ?? ''];
-    if (pair.some(isFineValue)) return true;
-    const started = this.layout.header !== undefined || this.entities.length > 0;
-    const filled = cells.filter(Boolean);
-    const startsWithId = /^\S*\d\S*$/.test(filled[0]);
-    if (separator === SPACES) return started && startsWithId;
-    if (!started) return pair.every((cell) => /^-?\d/.test(cell));
-    return startsWithId || (pair.every(Boolean) && !isUnitsRow(cells)) || filled.some(isFineValue);
   }
 }
 

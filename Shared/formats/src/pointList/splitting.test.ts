@@ -172,6 +172,11 @@ describe('other files', () => {
     expect(pointListReader.recognises(bytesOf(file))).toBe(false);
   });
 
+  it('recognises a header alone, and markup in a name', () => {
+    for (const file of [HEADER, `${HEADER}<b>1</b>,1.5,2.5`])
+      expect(pointListReader.recognises(bytesOf(file))).toBe(true);
+  });
+
   it('refuses a file without points, or without line ends', async () => {
     await expect(readList(HEADER)).rejects.toThrow('No rows with two coordinates');
     await expect(readList('1.5,'.repeat(100_000))).rejects.toThrow('endless line');

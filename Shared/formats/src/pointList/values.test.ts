@@ -10,6 +10,9 @@ describe('bad rows', () => {
       ['2,,237514.298,104.215,A', 'missing'],
       ['2,,,,', 'missing'],
       ['2,6505', 'missing'],
+      ['BM,,,,A', 'missing'],
+      ['Total,1951634.484,712542.894,312.645,', 'summary'],
+      ['2,650544.828,237514.298,(1.250),A', 'brackets'],
       ['2,65O544.828,237514.298,104.215,A', 'notNumber'],
       ['2,0x10,Infinity,104.215,A', 'notNumber'],
       ['2,#REF!,#REF!,,A', 'notNumber'],
@@ -47,6 +50,7 @@ describe('bad rows', () => {
   it.each([
     ['ID,E,N\n1,"1,234","5,678"', /Line 2 .* decimals or thousands/],
     ['ID;E;N;H\n1;650.544.828;237.514.298;104.215', /Line 2 .* decimals or thousands/],
+    ['ID,Lat,Lon,Lat SD,Lon SD\n1,(44.7),(65.7),0.02,0.02', /Line 2 .* in brackets/],
     ['ID,E,N,H\n1,650544,828,237514,298,104,215', /Line 2 .* split at a decimal comma/],
     ['1,650544,828,237514,298,104,215', /both columns and decimals/],
   ])('names the cause where no row of %j can be read', async (file, message) => {
@@ -57,6 +61,7 @@ describe('bad rows', () => {
 describe('numbers', () => {
   it.each([
     ['1;100,125;200,250;3,5', [100.125, 200.25, 3.5]],
+    ['1;１００.５;200.5;1.25-', [100.5, 200.5, -1.25]],
     ['1;100,125;200,250', [100.125, 200.25, undefined]],
     ['1;1.100,125;2.200;3,5', [1100.125, 2200, 3.5]],
     ['1;−100.5;+200.5;.5', [-100.5, 200.5, 0.5]],
@@ -84,6 +89,9 @@ describe('latitude and longitude', () => {
     'ID,Lat,Lon\nA,33d26m15.0sS,70d40m16.5sW',
     'ID,Lat deg,Lat min,Lat sec,Lon deg,Lon min,Lon sec\nA,-33,26,15.0,-70,40,16.5',
     'ID,Latitude (S),Longitude (W)\nA,33.4375,70.67125',
+    'ID,Lat (deg min sec),Lon (deg min sec)\nA,-33.2615,-70.40165',
+    'ID,Easting,Northing,Lat,Lon\nA,0.000,0.000,-33.4375,-70.67125',
+    'ID,X,Y,Z,Lat,Lon\nA,1763500.1,-5027800.2,-3494600.3,-33.4375,-70.67125',
     'ID;Breite;Länge\nA;-33,4375;-70,67125',
     'ID,Latitude (DD.MMSS),Longitude (DD.MMSS)\nA,-33.2615,-70.40165',
   ])('reads %j without a question', async (file) => {
@@ -116,6 +124,14 @@ describe('latitude and longitude', () => {
       [4, 'hemisphere'],
       [5, 'angle'],
     ]);
+  });
+
+  it('lets an answered system say whether small numbers are angles', async () => {
+    const file = '1,10.125123,20.250123\n2,15.500123,28.375123';
+    expect((await readList(file)).geographic).toBe(true);
+    const grid = await readList(file, { epsg: 32633, axes: 'en' });
+    expect([grid.geographic, asksOf(grid)]).toEqual([false, []]);
+    expect((await readList('1,48.51,16.25', { epsg: 4258 })).geographic).toBe(true);
   });
 
   it('takes small coordinates to the millimetre for a local grid', async () => {
