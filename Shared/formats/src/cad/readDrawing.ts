@@ -1,3 +1,4 @@
+import { findCrs } from '@cad-gis-field/core/crs';
 import { shapeBounds, type Bounds } from '@cad-gis-field/core/geometry';
 import type { Shape } from '@cad-gis-field/core/model';
 import {
@@ -29,6 +30,7 @@ import {
 const SAMPLE_ENTITIES = 1000;
 const SAMPLE_SHAPES = 5000;
 const BATCH_ENTITIES = 20_000;
+const METRES_PER_DEGREE = 111_700;
 const STEP_MS = 10;
 
 function* countAll(tally: Tally, entities: CadEntity[], layers: LayerTable): Work {
@@ -92,10 +94,11 @@ export async function readDrawing(
       ? { topic: 'units', value: answers.units ?? grid?.drawingUnit, settled: true }
       : unitsQuestion(drawing.unitCode, spread);
   const metresPerUnit = grid?.metresPerGridUnit ?? (units.value && DRAWING_UNITS[units.value]);
+  const inDegrees = !grid && findCrs(answers.epsg ?? 0)?.kind === 'geographic';
+  const groundUnit = inDegrees ? METRES_PER_DEGREE : (metresPerUnit ?? 1);
   const settings = {
     transform: grid?.transform ?? IDENTITY,
-    tolerance:
-      toleranceM(grid?.metresPerDrawingUnit ?? metresPerUnit ?? 1, spread) / (metresPerUnit ?? 1),
+    tolerance: toleranceM(grid?.metresPerDrawingUnit ?? groundUnit, spread) / groundUnit,
     labelUnit: labelUnitM(units.value) / (metresPerUnit ?? 1),
   };
 

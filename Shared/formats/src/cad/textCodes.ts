@@ -1,5 +1,6 @@
-// The full build, since East Asian drawings need the multi-byte code pages.
-import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+// Adds the multi-byte code pages of East Asian drawings to every decoder of the lite build.
+import '@exodus/bytes/encoding.js';
 
 /** The code pages of `\M+` escapes, by the digit that follows. */
 const ESCAPE_ENCODINGS: Record<string, string> = {

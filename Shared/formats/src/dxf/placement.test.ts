@@ -64,6 +64,13 @@ describe('a header unit', () => {
   });
 });
 
+it('flattens to 1 mm on the ground in a drawing said to be in degrees', async () => {
+  const tenMetres = 10 / 111_320;
+  const bytes = Buffer.from(dxfText(entities(0, 'ELLIPSE', at(10, 0, 0), at(11, tenMetres, 0))));
+  const [ring] = entitiesOf(await readBytes(bytes, { epsg: 4326 }))[0].geometry.parts[0];
+  expect(10 * (1 - Math.cos(Math.PI / ring.vertices.length))).toBeLessThanOrEqual(0.001);
+});
+
 describe('GEODATA', () => {
   const system = (code, unit = 'METER') => [
     303,
