@@ -5,6 +5,7 @@ import type { RowFault } from './problems';
 import { SPACES } from './row';
 
 const MOST_EXTRA_WORDS = 6;
+const MEASURED_ROWS = 50;
 
 const hasMark = (cell: string | undefined): boolean =>
   cell !== undefined && (cell.includes('.') || cell.includes(','));
@@ -26,10 +27,11 @@ export function alignerFor(layout: Layout): (cells: string[]) => string[] | RowF
   const spaced = separator === SPACES;
   const at = Math.min(roles.indexOf('e'), roles.indexOf('n'));
   const h = roles.indexOf('h');
-  const fineRows = rows.filter((cells) => runAt(cells, at, isFineValue) >= 2);
+  const fineRows = rows.filter((cells) => isFineValue(cells[at]) && isFineValue(cells[at + 1]));
   const usuallyFine = fineRows.length > rows.length / 3;
-  const usualRun = median(fineRows.map((cells) => runAt(cells, at, isFineValue)));
-  const usualValues = median(fineRows.map((cells) => runAt(cells, at, isValue)));
+  const [usualRun, usualValues] = [isFineValue, isValue].map((passes) =>
+    median(fineRows.slice(0, MEASURED_ROWS).map((cells) => runAt(cells, at, passes))),
+  );
   const [first, second] = [at, at + 1].map((i) => median(sizesOf(filledCells(fineRows, i))));
   const codesAreNumbers = h >= 0 && shareOf(filledCells(rows, h + 1), isValue) > 0.8;
 

@@ -9,7 +9,10 @@ export const isValue = (cell: string | undefined): boolean =>
 export const isFineValue = (cell: string | undefined): boolean =>
   cell !== undefined && (glanceAtNumber(cell)?.decimals ?? Number(isMarkedAngle(cell))) > 0;
 
-export const holdsTwoValues = (cells: string[]): boolean => cells.filter(isValue).length >= 2;
+export function holdsTwoValues(cells: string[]): boolean {
+  let count = 0;
+  return cells.some((cell) => isValue(cell) && ++count === 2);
+}
 
 /** How programs write that a height is unknown. */
 export const isNoHeight = (cell: string): boolean =>

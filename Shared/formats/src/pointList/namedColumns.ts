@@ -36,11 +36,14 @@ const holdsNumbers = (cells: string[]): boolean =>
   cells.some((cell) => /[1-9]/.test(cell)) && shareOf(cells, isValue) >= 0.5;
 
 function describe(names: string[], rows: string[][]): Column[] {
-  return names.map((name, index) => ({
-    ...readColumnName(name),
-    index,
-    filled: holdsNumbers(filledCells(rows, index)),
-  }));
+  return names.map((name, index) => {
+    const named = readColumnName(name);
+    return {
+      ...named,
+      index,
+      filled: named.kind !== undefined && holdsNumbers(filledCells(rows, index)),
+    };
+  });
 }
 
 /** The columns of these kinds with the best claim: those with numbers, then with exact names. */

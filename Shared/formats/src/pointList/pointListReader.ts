@@ -1,8 +1,9 @@
 import type { Answers, Reader, Reading } from '../reader';
 import { headText, readText } from '../text';
-import { holdsTwoValues, isFineValue, shareOf } from './cells';
+import { holdsTwoValues, isFineValue, median, shareOf } from './cells';
 import { namesCoordinates } from './namedColumns';
 import { PointTable } from './pointTable';
+import { listProblem } from './problems';
 import { SAMPLE_ROWS, SPACES, type Row } from './row';
 import { LineSplitter, RowSplitter } from './rowSplitter';
 import { chooseSeparator } from './splitLine';
@@ -11,6 +12,8 @@ import { chooseSeparator } from './splitLine';
 const NCN_ROW = /\d[ \t]+-?\d+([ \t]+"[^"]*"){3}\s*$/;
 const NCN_HEADER = ['Name', 'Easting', 'Northing', 'Height', 'Flag', 'Code', 'Text 2', 'Text 3'];
 const NCN_FLAG = NCN_HEADER.indexOf('Flag');
+
+const MOST_COLUMNS = 250;
 
 const isFilled = (line: string): boolean => line.trim() !== '';
 
@@ -31,6 +34,10 @@ function openList(firstLines: string[], answers: Answers): OpenList {
   const isNcn = shareOf(filled, (line) => NCN_ROW.test(line)) > 0.5;
   const separator = isNcn ? SPACES : chooseSeparator(filled);
   const sample = splitAll(firstLines, separator).slice(0, SAMPLE_ROWS);
+  // A height grid is text full of numbers too, and shares the extension .asc.
+  if (median(sample.map(({ cells }) => cells.filter(Boolean).length)) > MOST_COLUMNS) {
+    throw listProblem('tooWide', { limit: MOST_COLUMNS });
+  }
   const header = isNcn ? NCN_HEADER : undefined;
   const table = new PointTable(sample, { separator, header }, answers);
   const rows = new RowSplitter(separator, (row) => {

@@ -41,6 +41,7 @@ export const listProblem = defineProblems('pointList', {
   noPoints: 'No rows with two coordinates were found in this file.',
   noneReadable: 'No row of this list can be read. Line {{line}} is “{{text}}”. {{reason}}',
   notText: 'This file is not a list of points: it holds binary data or an endless line.',
+  tooWide: 'This file is not a list of points: its rows have more than {{limit}} values.',
   columns: 'Choose one easting column and one northing column, and no more than one for height.',
   splitDecimals:
     'Commas seem to mark both columns and decimals in this file. ' +

@@ -177,8 +177,9 @@ describe('other files', () => {
       expect(pointListReader.recognises(bytesOf(file))).toBe(true);
   });
 
-  it('refuses a file without points, or without line ends', async () => {
+  it('refuses a file without points, a height grid, and one endless line', async () => {
     await expect(readList(HEADER)).rejects.toThrow('No rows with two coordinates');
+    await expect(readList(`${'1.5 '.repeat(300)}\n`.repeat(9))).rejects.toThrow('more than 250');
     await expect(readList('1.5,'.repeat(100_000))).rejects.toThrow('endless line');
   });
 });

@@ -39,7 +39,7 @@ function spansOf(cells: string[]): Span[] {
  * this gives a function that makes each angle one cell.
  */
 export function angleJoinerFor(sample: Row[]): ((row: Row) => Row) | undefined {
-  const data = sample.filter(isDataRow).slice(0, 50);
+  const data = sample.filter(isDataRow).slice(0, 20);
   const found = data.map(({ cells }) => spansOf(cells));
   const at = found.findIndex((spans) => spans.length > 0);
   if (at < 0 || shareOf(found, (spans) => String(spans) === String(found[at])) < 0.5) {
