@@ -1,5 +1,6 @@
 import type { LineType } from '@cad-gis-field/core/model';
 import {
+  IDENTITY,
   indexedColor,
   lineTypeOfName,
   lineTypeOfPattern,
@@ -142,15 +143,16 @@ export class DrawingBuilder {
 
   private entityOf(record: DxfRecord, figureOf?: typeof attributeText): CadEntity {
     const kind = isDrawn(record) ? ENTITY_KINDS.get(record.type) : undefined;
-    return {
-      type: record.type,
-      layer: record.name(8) || '0',
-      color: colorOf(record),
-      lineType: this.lineTypeOf(record),
-      figure: kind && (figureOf ?? kind.figure)(record),
-      plane: kind?.plane?.(record),
-      role: kind?.role,
-    };
+    const { type } = record;
+    const layer = record.name(8) || '0';
+    const figure = kind && (figureOf ?? kind.figure)(record);
+    const color = colorOf(record);
+    const lineType = this.lineTypeOf(record);
+    const plane = kind?.plane?.(record) ?? IDENTITY;
+    // Most entities need only three fields, and a town has half a million of them.
+    return color || lineType || plane !== IDENTITY || kind?.role
+      ? { type, layer, figure, color, lineType, plane, role: kind?.role }
+      : { type, layer, figure };
   }
 
   private attributeOf(record: DxfRecord): CadAttribute {
