@@ -92,7 +92,7 @@ export function holdPosition(): () => void {
   return () => {
     holders--;
     // Deferred, so that one screen hands over to the next without losing the fix.
-    queueMicrotask(() => {
+    void Promise.resolve().then(() => {
       runSourceIfWanted();
       if (holders > 0) return;
       appStateWatch?.remove();

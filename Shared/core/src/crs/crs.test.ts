@@ -88,6 +88,16 @@ describe('searching the catalogue', () => {
     expect(found.indexOf(2263)).toBeLessThan(found.indexOf(32618));
     expect(found.indexOf(32618)).toBeLessThan(found.indexOf(2000));
   });
+
+  it.each([
+    ['Istanbul', at(29, 41), 5254],
+    ['Berlin', at(13.4, 52.5), 25833],
+    ['London', at(-0.1, 51.5), 27700],
+    ['Utrecht', at(5.1, 52.1), 28992],
+    ['Sydney', at(151.2, -33.9), 7856],
+  ])('offers the usual system of %s on the first screen', (_, place, epsg) => {
+    expect(codes('', place).slice(0, 8)).toContain(epsg);
+  });
 });
 
 describe('converting imported coordinates', () => {

@@ -50,7 +50,7 @@ export function ArrowDial({ bearing, heading, size }: Props): ReactElement {
   const { t } = useTranslation();
   const angle = arrowAngle(bearing, heading);
   const label =
-    angle > 180
+    angle > 180 && angle < 359.95
       ? t('stakeout.arrow.left', { angle: formatBearing(360 - angle, 1) })
       : t('stakeout.arrow.right', { angle: formatBearing(angle, 1) });
   return (

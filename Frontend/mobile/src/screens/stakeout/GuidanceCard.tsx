@@ -55,8 +55,8 @@ export function GuidanceCard({ grid, guidance }: Props): ReactElement {
   const [size, setSize] = useState(SMALLEST_DIAL);
 
   return (
-    <Card className="grow-[3] p-0">
-      <View className="z-10 flex-row items-center justify-between gap-2 px-3 pt-1">
+    <Card className="grow p-0">
+      <View className="z-10 flex-row flex-wrap items-center justify-between gap-x-2 px-3 pt-1">
         <AccuracyPill />
         {verdict !== 'away' && (
           <Pill large {...VERDICT_LOOKS[verdict]} label={t(`stakeout.verdicts.${verdict}`)} />

@@ -48,7 +48,7 @@ export function MiniMap({ live, target }: Props): ReactElement {
   }, [camera, here, target, height]);
 
   return (
-    <Card className="min-h-32 grow-[2] overflow-hidden p-0">
+    <Card className="h-40 overflow-hidden p-0">
       <DrawingCanvas fixed camera={camera} marks={marks}>
         <IconButton
           variant="floating"

@@ -1,5 +1,10 @@
 import type { Place } from '@cad-gis-field/core/crs';
-import { createAgeGauge, knownAccuracy, type Fix } from '@cad-gis-field/core/position';
+import {
+  createAgeGauge,
+  knownAccuracy,
+  STALE_AFTER_MS,
+  type Fix,
+} from '@cad-gis-field/core/position';
 import { deviceLocation } from './deviceLocation';
 import type { LocationReport, LocationWatch } from './location';
 
@@ -17,6 +22,8 @@ export const monotonicMs = (): number => performance.now();
 const CHECK_EVERY_MS = 1000;
 /** Early enough for the answer to come before the last fix goes stale. */
 const ASK_AFTER_MS = 2000;
+/** Without a signal the receiver is left in peace, as asking may restart its search. */
+const ASK_WITHOUT_SIGNAL_MS = 10_000;
 
 function fixOf(report: LocationReport, ageMs: number): Fix {
   const { longitude, latitude, altitudeM, heightSystem, source } = report;
@@ -37,7 +44,8 @@ export const deviceSource: PositionSource = (listener) => {
   let watch: LocationWatch | undefined;
   let newestMs = -Infinity;
   let askedMs = 0;
-  let busy = false;
+  let starting = false;
+  let asking = false;
   let stopped = false;
 
   function onReport(report: LocationReport): void {
@@ -56,22 +64,24 @@ export const deviceSource: PositionSource = (listener) => {
   }
 
   async function start(): Promise<void> {
+    starting = true;
     askedMs = monotonicMs();
-    watch = await deviceLocation.watch(onReport, onEnd);
-    if (stopped) onEnd();
-    else listener.onAvailable(true);
+    watch = await deviceLocation.watch(onReport, onEnd).catch(() => undefined);
+    starting = false;
+    if (watch && !stopped) listener.onAvailable(true);
+    else onEnd();
   }
 
   async function check(): Promise<void> {
-    if (busy) return;
-    busy = true;
-    if (!watch) await start().catch(onEnd);
-    else if (monotonicMs() - Math.max(newestMs, askedMs) >= ASK_AFTER_MS) {
-      askedMs = monotonicMs();
-      // No answer needs no message of its own: the last fix shows as stale.
-      await watch.askAgain().catch(() => undefined);
-    }
-    busy = false;
+    if (!watch) return starting ? undefined : start();
+    const now = monotonicMs();
+    const patience = now - newestMs > STALE_AFTER_MS ? ASK_WITHOUT_SIGNAL_MS : ASK_AFTER_MS;
+    if (asking || now - Math.max(newestMs, askedMs) < patience) return;
+    asking = true;
+    askedMs = now;
+    // No answer needs no message of its own: the last fix shows as stale.
+    await watch.askAgain().catch(() => undefined);
+    asking = false;
   }
 
   void check();
