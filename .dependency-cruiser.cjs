@@ -20,7 +20,12 @@ module.exports = {
     ),
     forbid('store-stays-below-views', `${app}store/`, `${app}(hooks|components|canvas|screens)/`),
     forbid('shared-views-know-no-screen', `${app}(hooks|components|canvas)/`, `${app}screens/`),
-    { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
+    {
+      name: 'no-cycles',
+      severity: 'error',
+      from: {},
+      to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+    },
     {
       name: 'shared-has-no-node',
       severity: 'error',
@@ -35,6 +40,8 @@ module.exports = {
     },
   ],
   options: {
+    // Imports are read as written. Compiled first, a generic arrow function is taken for JSX.
+    tsPreCompilationDeps: true,
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '\\.test\\.tsx?$|/testing/' },
     tsConfig: { fileName: `${__dirname}/Frontend/mobile/tsconfig.json` },

@@ -1,4 +1,4 @@
-.PHONY: up build test e2e format clean
+.PHONY: up build test e2e bench format clean
 
 up:
 	npm start
@@ -12,6 +12,10 @@ test:
 # make e2e NAME=drawings
 e2e:
 	npm run e2e -- $(NAME)
+
+# make bench TOWN=path/to/town
+bench:
+	npm run -s bench -- $(TOWN)
 
 format:
 	npm run format

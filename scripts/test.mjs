@@ -16,7 +16,7 @@ const exportBytecode = (platform) => exportApp(platform, join(ROOT, 'dist', plat
 const steps = {
   ESLint: () => runTool('eslint', ['eslint', '--max-warnings', '0', '.']),
   Prettier: () => runTool('prettier', ['prettier', '--check', '.']),
-  Types: () => [...SOURCES, 'scripts'].map(typeCheck).every(Boolean),
+  Types: () => [...SOURCES, 'scripts', 'bench'].map(typeCheck).every(Boolean),
   'Import rules': () =>
     runTool('dependency-cruiser', ['depcruise', ...SOURCES.map((folder) => `${folder}/src`)]),
   'Unit tests': () => runTool('vitest', ['vitest', 'run']),

@@ -142,6 +142,17 @@ describe('inspect', () => {
     ]);
   });
 
+  test('names the format of a file that it cannot read', () => {
+    const { reports } = inspect({
+      'a.txt': '0\nSECTION\n2\nENTITIES\n0\nLINE\n',
+      'b.txt': 'AC1027\0\0',
+    });
+    expect(reports).toEqual([
+      { file: 'a.txt', format: 'dxf', error: expect.any(String) },
+      { file: 'b.txt', format: 'dwg', error: expect.stringContaining('DWG') },
+    ]);
+  });
+
   test('refuses a file over the limit by name', () => {
     writeFileSync(join(folder, 'huge.csv'), list);
     truncateSync(join(folder, 'huge.csv'), 100 * 1024 * 1024 + 1);

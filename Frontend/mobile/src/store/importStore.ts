@@ -1,5 +1,7 @@
+import { findCrs } from '@cad-gis-field/core/crs';
 import type { ImportJob, Units } from '@cad-gis-field/core/model';
 import {
+  formatOf,
   nameWithoutExtension,
   questionOf,
   readImport,
@@ -41,7 +43,7 @@ interface ImportState extends ImportOptions {
 export const IMPORT_JOBS_KEY = ['importJobs'];
 
 /** A larger file's preview is dropped before it is read again, so that only one is in memory. */
-const KEPT_WHILE_READING_BYTES = 2 * 1024 * 1024;
+const KEPT_WHILE_READING_BYTES = 10 * 1024 * 1024;
 
 const NO_FILE: ImportState = { leftOut: [], separate: false, name: '', answers: {}, fraction: 0 };
 
@@ -92,7 +94,8 @@ async function read(file: PickedFile): Promise<void> {
     update({ preview, step: undefined, readError: undefined });
   } catch (readError) {
     update({ step: undefined, readError });
-    if (!signal.aborted && !getState().preview) await recordFailure(file, readError);
+    if (signal.aborted || getState().preview) return;
+    await recordFailure(file, readError, await formatOf(file));
   }
 }
 
@@ -116,10 +119,13 @@ export async function chooseImportFile(): Promise<void> {
   await read(file);
 }
 
-/** Confirming what was already read needs no second reading. Nor does choosing a system. */
-function changesReading(preview: Preview, patch: ImportAnswers): boolean {
+const inDegrees = ({ epsg }: ImportAnswers): boolean => findCrs(epsg ?? 0)?.kind === 'geographic';
+
+/** Confirming what was already read needs no second reading. */
+function changesReading(preview: Preview, given: ImportAnswers, patch: ImportAnswers): boolean {
   return (Object.keys(patch) as (keyof ImportAnswers)[]).some((key) => {
-    if (key === 'epsg') return false;
+    // A system matters to a reader only for how finely it flattens a drawing's curves.
+    if (key === 'epsg') return preview.format === 'dxf' && inDegrees(given) !== inDegrees(patch);
     return key === 'signs' || String(questionOf(preview, key)?.value) !== String(patch[key]);
   });
 }
@@ -127,7 +133,8 @@ function changesReading(preview: Preview, patch: ImportAnswers): boolean {
 export async function answerImport(patch: ImportAnswers): Promise<void> {
   const { file, preview, answers, step, readError } = getState();
   setState({ answers: { ...answers, ...patch } });
-  if (file && (!preview || step || readError || changesReading(preview, patch))) await read(file);
+  if (file && (!preview || step || readError || changesReading(preview, answers, patch)))
+    await read(file);
 }
 
 export const setImportOptions = (options: Partial<ImportOptions>): void => setState(options);

@@ -1,12 +1,8 @@
+import type { ImportFormat } from '@cad-gis-field/core/model';
 import type { Problem } from '@cad-gis-field/core/problems';
-import { dxfReader } from '../dxf';
-import { geoJsonReader } from '../geojson';
-import { kmlReader } from '../kml';
-import { pointListReader } from '../pointList';
 import { limitProblem, LIMITS } from '../reader';
-import type { Answers, ByteSource, Pace, Reader } from '../reader';
-import { headText } from '../text';
-import { neverReadable, notPointList } from './foreignFiles';
+import type { Answers, ByteSource, Pace } from '../reader';
+import { identify } from './identify';
 import type { AxisSigns } from './orientation';
 import { importProblem } from './problems';
 import { entityCount, paceBetween } from './slices';
@@ -20,24 +16,17 @@ export interface ImportAnswers extends Answers {
   signs?: AxisSigns;
 }
 
-const HEAD_BYTES = 64 * 1024;
 const READING_SHARE = 0.9;
-
-/** Formats with a structure of their own. Any other text is tried as a point list. */
-const READERS: Reader[] = [dxfReader, geoJsonReader, kmlReader];
-
-function readerFor(head: Uint8Array): Reader {
-  const foreign = neverReadable(head);
-  if (foreign) throw importProblem(foreign);
-  const reader = READERS.find((candidate) => candidate.recognises(head));
-  if (reader) return reader;
-  const other = notPointList(headText(head));
-  if (other || !pointListReader.recognises(head)) throw importProblem(other ?? 'binary');
-  return pointListReader;
-}
 
 export const nameWithoutExtension = (fileName: string): string =>
   fileName.replace(/(?!^)\.\w+$/, '');
+
+/** For the record of a file that could not be read. Undefined where even that is unknown. */
+export const formatOf = (file: ByteSource): Promise<ImportFormat | undefined> =>
+  identify(file).then(
+    ({ format }) => format,
+    () => undefined,
+  );
 
 /** Reads a file of any format, judged by its contents. Throws a `Problem` where it cannot. */
 export async function readImport(
@@ -46,7 +35,8 @@ export async function readImport(
   pace: Pace,
 ): Promise<Preview> {
   if (file.size > LIMITS.fileBytes) throw limitProblem('fileBytes');
-  const reader = readerFor(await file.read(0, HEAD_BYTES));
+  const { reader, refusal } = await identify(file);
+  if (!reader) throw importProblem(refusal);
   const reading = await reader.read(file, answers, paceBetween(pace, 0, READING_SHARE));
   if (entityCount(reading.layers) > LIMITS.entities) throw limitProblem('entities');
 
