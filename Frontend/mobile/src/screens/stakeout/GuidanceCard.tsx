@@ -64,7 +64,7 @@ export function GuidanceCard({ grid, guidance }: Props): ReactElement {
         {!close && <FollowingSwitch following={heading !== undefined} />}
       </View>
       <View
-        className={classes('mx-3 grow', close ? '-mt-2' : '-mt-4', stale && 'opacity-30')}
+        className={classes('mx-3 grow', !close && '-mt-4', stale && 'opacity-30')}
         style={{ minHeight: SMALLEST_DIAL }}
         onLayout={({ nativeEvent: { layout } }) =>
           layout.width > 0 && setSize(Math.min(layout.width, layout.height))
