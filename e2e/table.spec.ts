@@ -10,19 +10,17 @@ const POINTS = [
   { ID: 'P3', Code: 'PEG', E: '637100', N: '461300', H: '101.5' },
 ];
 
-const listedIds = async (page) => {
-  const labels = await page
+/** As they stand on screen, which in a recycling list is not their order in the page. */
+const listedIds = (page) =>
+  page
     .getByText(/^P\d+$/)
     .filter({ visible: true })
-    .all();
-  const placed = await Promise.all(
-    labels.map(async (label) => [(await label.boundingBox()).y, await label.textContent()]),
-  );
-  return placed
-    .sort((a, b) => a[0] - b[0])
-    .map(([, id]) => id)
-    .join(' ');
-};
+    .evaluateAll((labels) =>
+      labels
+        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+        .map((label) => label.textContent)
+        .join(' '),
+    );
 
 async function exported(page, choice) {
   await button(page, 'Export').click();
@@ -52,9 +50,9 @@ test('sorts naturally, and filters by text and code', async ({ page }) => {
 
   await page.getByRole('checkbox', { name: 'PEG' }).click();
   await expect.poll(() => listedIds(page)).toBe('P10 P3');
-  await field(page, 'Search ID, code or description').fill('oak');
+  await field(page, 'Search points').fill('oak');
   await button(page, 'Show all points').click();
-  await field(page, 'Search ID, code or description').fill('oak');
+  await field(page, 'Search points').fill('oak');
   await expect.poll(() => listedIds(page)).toBe('P2');
 });
 

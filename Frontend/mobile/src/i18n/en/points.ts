@@ -1,9 +1,9 @@
 export const points = {
-  count_one: '{{count, number}} point · {{unit}} · {{name}}',
-  count_other: '{{count, number}} points · {{unit}} · {{name}}',
-  countShown: '{{shown, number}} of {{total, number}} points · {{unit}} · {{name}}',
+  count_one: '{{count, number}} point · {{symbol}} · {{name}}',
+  count_other: '{{count, number}} points · {{symbol}} · {{name}}',
+  countShown: '{{shown, number}} of {{total, number}} points · {{symbol}} · {{name}}',
   columns: { pointId: 'ID', code: 'Code', e: 'E', n: 'N', h: 'H', description: 'Description' },
-  search: 'Search ID, code or description',
+  search: 'Search points',
   sort: {
     title: 'Sort by',
     action: 'Sort',

@@ -29,7 +29,8 @@ export function CoordinateTable({ project, points, results }: Props): ReactEleme
   const projectId = project.id;
   const { shown } = table;
   const openRow = openId && table.rows.find((row) => row.point.id === openId);
-  const names = { name: project.name, unit: unitName(project) };
+  // i18next hands every value to Intl.NumberFormat, which refuses a `unit` that it does not know.
+  const names = { name: project.name, symbol: unitName(project) };
 
   function stakeOut(targetId?: string): void {
     setOpenId(undefined);

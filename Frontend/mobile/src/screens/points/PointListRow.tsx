@@ -2,13 +2,14 @@ import type { Grid } from '@cad-gis-field/core/model';
 import { formatFixed } from '@cad-gis-field/core/values';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Pill, Text } from '@/components';
 import { ResultPill } from '@/components/stakeout/ResultPill';
+import { classes } from '@/theme/classes';
 import type { PointRow } from './pointRows';
 
 /** Shares of the row. On a 360 dp phone a coordinate has room for eight digits and three decimals. */
-export const COLUMN_WIDTHS = { pointId: 56, e: 106, n: 106, h: 68 };
+export const COLUMN_WIDTHS = { pointId: 56, e: 100, n: 104, h: 76 };
 const FIGURES = ['e', 'n', 'h'] as const;
 const FIGURES_WIDTH = FIGURES.reduce((sum, key) => sum + COLUMN_WIDTHS[key], 0);
 
@@ -21,6 +22,7 @@ interface Props {
 export const PointListRow = memo(function PointListRow({ row, grid, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { point, repeated, result } = row;
+  const narrow = useWindowDimensions().width < 380;
   const noted = point.code !== '' || point.description !== '' || repeated || result;
 
   return (
@@ -44,7 +46,10 @@ export const PointListRow = memo(function PointListRow({ row, grid, onOpen }: Pr
               figures
               numberOfLines={1}
               adjustsFontSizeToFit
-              className="text-right text-sm font-medium text-ink-strong"
+              className={classes(
+                'text-right font-medium text-ink-strong',
+                narrow ? 'text-[13px] leading-5' : 'text-sm',
+              )}
               style={{ flex: COLUMN_WIDTHS[key] }}
             >
               {point[key] === undefined ? '–' : formatFixed(point[key])}
@@ -52,7 +57,7 @@ export const PointListRow = memo(function PointListRow({ row, grid, onOpen }: Pr
           ))}
         </View>
         {noted ? (
-          <View className="min-h-6 flex-row items-center gap-1.5 pl-4">
+          <View className="min-h-6 flex-row items-center gap-1.5 pl-3">
             <Text numberOfLines={1} className="flex-1 text-sm text-ink-soft">
               {point.code !== '' && (
                 <Text className="text-sm font-semibold text-primary-deep">{`${point.code}  `}</Text>
