@@ -36,11 +36,6 @@ export const deviceLocation: DeviceLocation = {
   readPermission: async () => permissionOf(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () => permissionOf(await Location.requestForegroundPermissionsAsync()),
 
-  async readLast() {
-    const last = await Location.getLastKnownPositionAsync();
-    return last ? reportOf(last) : undefined;
-  },
-
   async watch(onReport, onEnd) {
     if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location is switched off');
     const deliver = (location: Location.LocationObject): void => {

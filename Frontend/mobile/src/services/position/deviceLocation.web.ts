@@ -33,15 +33,6 @@ export const deviceLocation: DeviceLocation = {
       ),
     ),
 
-  readLast: () =>
-    new Promise((resolve) =>
-      navigator.geolocation.getCurrentPosition(
-        (position) => resolve(reportOf(position)),
-        () => resolve(undefined),
-        ANY_AGE,
-      ),
-    ),
-
   async watch(onReport, onEnd) {
     const start = (): number =>
       navigator.geolocation.watchPosition(

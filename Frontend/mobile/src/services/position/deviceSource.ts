@@ -1,4 +1,3 @@
-import type { Place } from '@cad-gis-field/core/crs';
 import {
   createAgeGauge,
   knownAccuracy,
@@ -92,14 +91,3 @@ export const deviceSource: PositionSource = (listener) => {
     onEnd();
   };
 };
-
-/** Roughly where the device is, if that can be had without a prompt. Never rejects. */
-export async function readLastPlace(): Promise<Place | undefined> {
-  try {
-    if ((await deviceLocation.readPermission()) !== 'granted') return undefined;
-    const last = await deviceLocation.readLast();
-    return last && { longitude: last.longitude, latitude: last.latitude };
-  } catch {
-    return undefined;
-  }
-}

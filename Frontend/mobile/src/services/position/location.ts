@@ -26,8 +26,6 @@ export interface DeviceLocation {
   /** Never prompts. */
   readPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;
-  /** Whatever is at hand, of any age. Needs permission. */
-  readLast(): Promise<LocationReport | undefined>;
   /** Rejects, or calls `onEnd`, when no report will come any more. */
   watch(onReport: (report: LocationReport) => void, onEnd: () => void): Promise<LocationWatch>;
   /** Absent in a browser, whose settings no page can open. */

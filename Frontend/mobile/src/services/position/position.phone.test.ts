@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
-import { deviceSource, keepScreenAwake, readLastPlace, watchCompass } from './index';
+import { deviceSource, keepScreenAwake, watchCompass } from './index';
 import {
   Accuracy,
   device,
@@ -90,14 +90,6 @@ describe("the phone's position", () => {
     await pass(1000);
     expect(availability).toEqual([false, true, false, true]);
     expect(device.watches.size).toBe(1);
-  });
-
-  test('gives its last place without ever prompting', async () => {
-    device.last = locationAt(HERE);
-    expect(await readLastPlace()).toEqual(HERE);
-    device.permission = 'undetermined';
-    expect(await readLastPlace()).toBeUndefined();
-    expect(device.prompts).toBe(0);
   });
 });
 

@@ -10,7 +10,6 @@ const AT_REST = {
   answer: 'granted',
   prompts: 0,
   servicesOn: true,
-  last: null,
   /** What `getCurrentPositionAsync` gives; it rejects where this is null. */
   current: null,
 };
@@ -57,11 +56,6 @@ export function requestForegroundPermissionsAsync() {
 }
 
 export const hasServicesEnabledAsync = async () => device.servicesOn;
-
-export async function getLastKnownPositionAsync() {
-  requirePermission();
-  return device.last;
-}
 
 export async function getCurrentPositionAsync() {
   if (!device.current) throw new Error('Current location is unavailable');
