@@ -18,6 +18,7 @@ import {
   type Alongside,
   type Batches,
 } from '@/services/storage';
+import { announceChange } from './changeFeed';
 import { remember } from './historyStore';
 import { storeChange } from './layerTransfers';
 import {
@@ -63,6 +64,7 @@ export async function keepActiveLayer(projectId: string): Promise<void> {
 
 /** Reads everything again, and leaves the tiles to be packed behind the scenes. */
 async function showLargeChange(projectId: string): Promise<void> {
+  announceChange(projectId);
   if (isOpen(projectId)) {
     await reloadOpenProject(projectId);
     void refreshTiles();
@@ -79,6 +81,7 @@ export async function applyChange(
   const tables = new Set(change.map((edit) => edit.table));
   if (tables.has('layers')) await keepActiveLayer(projectId);
   if (await storeChange(projectId, change, alongside)) return showLargeChange(projectId);
+  announceChange(projectId, change);
   patchPoints(projectId, change);
   if (isOpen(projectId)) {
     if (tables.has('projects') || tables.has('layers')) await reloadOpenProject(projectId);
@@ -136,6 +139,7 @@ export async function createProject(name: string, grid: Grid, layerName: string)
 
 export async function deleteProject(projectId: string): Promise<void> {
   await eraseProject(localDatabase, projectId);
+  announceChange(projectId);
   if (isOpen(projectId)) closeProject();
   await invalidate(queryKeys.projects);
 }

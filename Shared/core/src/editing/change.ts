@@ -1,10 +1,11 @@
-import type { Entity, Layer, PointRecord, Project, StakeoutResult } from '../model';
+import type { Entity, Layer, Parcel, PointRecord, Project, StakeoutResult } from '../model';
 
 export interface Records {
   projects: Project;
   layers: Layer;
   entities: Entity;
   points: PointRecord;
+  parcels: Parcel;
   stakeoutResults: StakeoutResult;
 }
 export type Table = keyof Records;

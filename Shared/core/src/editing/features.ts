@@ -1,10 +1,15 @@
-import type { Attributes, Coord, Entity, EntityStyle, PointRecord, Shape } from '../model';
+import type { Attributes, Coord, Entity, EntityStyle, Parcel, PointRecord, Shape } from '../model';
 import { created, removed, sameContent, updated, type Edit, type Unstamped } from './change';
+import { measureParcel, type ParcelFacts } from './parcels';
+import { editProblem } from './rules';
 
-/** An entity and, for a point, the record that changes together with it. */
+/** An entity and, for a point or a parcel, the record that changes together with it. */
 export interface Feature {
   entity: Unstamped<Entity>;
   point?: Unstamped<PointRecord>;
+  parcel?: Unstamped<Parcel>;
+  /** The tombstone of a parcel that this polygon once was. */
+  formerParcel?: Unstamped<Parcel>;
 }
 
 export interface Placement {
@@ -49,6 +54,7 @@ export function addPoint(placement: Placement, position: Coord, facts: PointFact
 export interface FeaturePatch extends Partial<Pick<Entity, 'layerId' | 'style' | 'attributes'>> {
   shape?: Shape;
   point?: Partial<Pick<PointRecord, 'pointId' | 'code' | 'description'>>;
+  parcel?: Partial<ParcelFacts>;
 }
 
 function pointAt(point: Unstamped<PointRecord>, [e, n, h]: Coord): Partial<PointRecord> {
@@ -60,16 +66,28 @@ function pointAt(point: Unstamped<PointRecord>, [e, n, h]: Coord): Partial<Point
 }
 
 /** The edits that apply a patch; none where it changes nothing. */
-export function changeFeature({ entity, point }: Feature, patch: FeaturePatch): Edit[] {
-  const { shape, point: facts, ...fields } = patch;
+export function changeFeature({ entity, point, parcel }: Feature, patch: FeaturePatch): Edit[] {
+  const { shape, point: facts, parcel: parcelFacts, ...fields } = patch;
   const entityEdit = updated('entities', entity, { ...fields, ...(shape && shapeOf(shape)) });
   const edits: Edit[] = [entityEdit];
   if (point && entityEdit.after.type === 'point') {
     const moved = pointAt(point, entityEdit.after.geometry.position);
     edits.push(updated('points', point, { ...facts, ...moved }));
   }
+  if (parcel) {
+    const { after } = entityEdit;
+    if (after.type !== 'polygon') throw editProblem('parcelShape');
+    const measures = shape && measureParcel(after, parcel.metresPerUnit);
+    edits.push(
+      updated('parcels', parcel, { ...parcelFacts, ...measures, attributes: after.attributes }),
+    );
+  }
   return edits.every((edit) => sameContent(edit.before, edit.after)) ? [] : edits;
 }
 
-export const removeFeature = ({ entity, point }: Feature): Edit[] =>
-  point ? [removed('entities', entity), removed('points', point)] : [removed('entities', entity)];
+export function removeFeature({ entity, point, parcel }: Feature): Edit[] {
+  const edits: Edit[] = [removed('entities', entity)];
+  if (point) edits.push(removed('points', point));
+  if (parcel) edits.push(removed('parcels', parcel));
+  return edits;
+}

@@ -9,6 +9,8 @@ export const editProblem = defineProblems('edit', {
   lastLayer: 'A project needs at least one layer.',
   layerInUse: 'The layer "{{layer}}" still holds entities.',
   stale: 'This has been changed since, so nothing was done.',
+  parcelShape: 'Only a polygon can be a parcel.',
+  parcelNumber: 'A parcel needs a number.',
   resultFinal: 'A stakeout result cannot be changed.',
 });
 
@@ -35,7 +37,9 @@ export class ChangeRules {
     if (!sameContent(edit.before, stored)) throw editProblem('stale');
     if (edit.table === 'entities') this.checkEntity(edit);
     else if (edit.table === 'layers') this.checkLayer(edit);
-    else if (edit.table === 'stakeoutResults' && edit.before) throw editProblem('resultFinal');
+    else if (edit.table === 'parcels' && !edit.after.parcelNumber.trim()) {
+      throw editProblem('parcelNumber');
+    } else if (edit.table === 'stakeoutResults' && edit.before) throw editProblem('resultFinal');
   }
 
   /** Throws unless the project is whole after every edit, given the entities left on each layer. */

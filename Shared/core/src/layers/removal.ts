@@ -12,13 +12,19 @@ export interface Whereabouts {
  * is refused where the feature is not where it was left.
  */
 export function transferFeature(feature: Feature, from: Whereabouts, to: Whereabouts): Edit[] {
-  const { entity, point } = feature;
+  const { entity, point, parcel, formerParcel } = feature;
   if (entity.layerId !== from.layerId || entity.deleted !== from.deleted) {
     throw editProblem('stale');
   }
   if (from.deleted === to.deleted) return changeFeature(feature, { layerId: to.layerId });
-  const entityEdit = updated('entities', entity, to);
-  return point ? [entityEdit, updated('points', point, { deleted: to.deleted })] : [entityEdit];
+  const { deleted } = to;
+  const edits: Edit[] = [updated('entities', entity, to)];
+  if (point) edits.push(updated('points', point, { deleted }));
+  // A polygon that had stopped being a parcel comes back as a plain polygon.
+  const carried = formerParcel?.deletedWithLayer ? formerParcel : parcel;
+  if (carried)
+    edits.push(updated('parcels', carried, { deleted, deletedWithLayer: deleted || undefined }));
+  return edits;
 }
 
 /** The layers that hold nothing and can go: neither locked nor the one being drawn on. */

@@ -3,6 +3,7 @@ export * from './entity';
 export * from './importJob';
 export * from './layer';
 export * from './observation';
+export * from './parcel';
 export * from './pointRecord';
 export * from './project';
 export * from './record';

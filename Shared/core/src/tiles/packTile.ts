@@ -17,7 +17,10 @@ function sizeOf(shape: Shape): number {
   return shape.type === 'text' ? shape.geometry.height : 0;
 }
 
-function detailsOf({ entity, point }: Feature, labelAttribute: string | undefined): EntityDetails {
+function detailsOf(
+  { entity, point, parcel }: Feature,
+  labelAttribute: string | undefined,
+): EntityDetails {
   const { id, attributes } = entity;
   if (entity.type === 'text') {
     const { rotation, align, anchor } = entity.geometry;
@@ -26,6 +29,7 @@ function detailsOf({ entity, point }: Feature, labelAttribute: string | undefine
   const labelled = labelAttribute !== undefined && Object.hasOwn(attributes, labelAttribute);
   const attribute = labelled ? attributes[labelAttribute] : undefined;
   if (entity.type === 'arc') return { id, attribute, through: entity.geometry.through };
+  if (parcel) return { id, parcelNumber: parcel.parcelNumber, attribute };
   return { id, pointId: point?.pointId, code: point?.code || undefined, attribute };
 }
 

@@ -18,6 +18,7 @@ export interface EntityDetails extends Partial<
   id: string;
   pointId?: string;
   code?: string;
+  parcelNumber?: string;
   text?: string;
   /** The value of the attribute that the layer labels with. */
   attribute?: string;

@@ -2,10 +2,13 @@ import type { Feature } from '@cad-gis-field/core/editing';
 import type { Database } from './database';
 import { selectJson } from './recordTables';
 
-/** Selects each entity with its point record, as the JSON of a `Feature`. */
+/** Selects each entity with its point or parcel record, as the JSON of a `Feature`. */
 export const FEATURE_JSON = `SELECT '{"entity":' || entities.data
-    || coalesce(',"point":' || points.data, '') || '}' AS data
-  FROM entities LEFT JOIN points ON points.id = entities.id`;
+    || coalesce(',"point":' || points.data, '')
+    || coalesce(iif(parcels.deleted, ',"formerParcel":', ',"parcel":') || parcels.data, '')
+    || '}' AS data
+  FROM entities LEFT JOIN points ON points.id = entities.id
+    LEFT JOIN parcels ON parcels.id = entities.id`;
 
 const IDS_PER_READ = 2000;
 

@@ -3,6 +3,7 @@ export { Database } from './database';
 export { readFeatures } from './features';
 export { readImportJobs, writeImportJob } from './importJobs';
 export { localDatabase } from './localDatabase';
+export { readParcelCount, readParcels } from './parcels';
 export { readPersonalState, writePersonalState } from './personalState';
 export { readNextPoint, readPoints, readStakeoutResults } from './points';
 export * from './projects';

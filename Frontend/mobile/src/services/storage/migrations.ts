@@ -24,6 +24,10 @@ export const MIGRATIONS = [
   );
   CREATE INDEX points_by_project ON points (project_id) WHERE deleted = 0;
   CREATE INDEX points_by_number ON points (project_id, series, number) WHERE deleted = 0;
+  CREATE TABLE parcels (
+    id TEXT PRIMARY KEY, project_id TEXT NOT NULL, deleted INTEGER NOT NULL, data TEXT NOT NULL
+  );
+  CREATE INDEX parcels_by_project ON parcels (project_id) WHERE deleted = 0;
   CREATE TABLE stakeout_results (
     id TEXT PRIMARY KEY, project_id TEXT NOT NULL, deleted INTEGER NOT NULL, data TEXT NOT NULL
   );

@@ -24,6 +24,7 @@ export const TABLES: { [T in Table]: TableLayout<T> } = {
       return [series, number];
     },
   },
+  parcels: { name: 'parcels', columns: [], values: () => [] },
   stakeoutResults: { name: 'stakeout_results', columns: [], values: () => [] },
 };
 
