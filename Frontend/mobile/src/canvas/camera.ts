@@ -3,10 +3,11 @@ import type { Coord } from '@cad-gis-field/core/model';
 import { useState } from 'react';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand';
-import { fitted, pinched, type View } from './view';
+import { fitted, panned, pinched, toPixel, type View } from './view';
 
 /** A screen some 20 units wide, for looking at one point. */
 const CLOSE_SCALE = 0.05;
+const EDGE_PX = 56;
 const FIRST_VIEW: View = { e: 0, n: 0, scale: 0.25, rotation: 0, width: 0, height: 0 };
 
 export type Viewpoint = Omit<View, 'width' | 'height'>;
@@ -15,6 +16,8 @@ export type Viewpoint = Omit<View, 'width' | 'height'>;
 export class Camera {
   readonly live: SharedValue<View>;
   readonly seen: StoreApi<{ view: View; moving: boolean }>;
+  /** Whether the user or the app has pointed it anywhere yet. */
+  moved = false;
   private whenSized: (() => void) | undefined;
 
   constructor(viewpoint?: Viewpoint) {
@@ -27,25 +30,40 @@ export class Camera {
     return this.seen.getState().view;
   }
 
-  readonly report = (view: View, moving: boolean): void => this.seen.setState({ view, moving });
+  readonly report = (view: View, moving: boolean): void => {
+    this.moved = true;
+    this.seen.setState({ view, moving });
+  };
 
   resize(width: number, height: number): void {
     // A covered screen has no size in the browser.
     if (width === 0 || height === 0) return;
     const waiting = this.whenSized;
     this.whenSized = undefined;
-    this.show({ ...this.view, width, height });
+    // The top edge holds still, so that a dock that grows does not shift the drawing.
+    const rise = this.view.height > 0 ? (this.view.height - height) / 2 : 0;
+    const view = panned({ ...this.view, width, height }, 0, rise);
+    this.live.set(view);
+    this.seen.setState({ view });
     waiting?.();
   }
 
   fit(bounds: Bounds, closestScale = CLOSE_SCALE): void {
     if (isEmptyBounds(bounds)) return;
+    this.moved = true;
     if (this.view.width === 0) this.whenSized = () => this.fit(bounds, closestScale);
     else this.show(fitted(this.view, bounds, closestScale));
   }
 
   centreOn([e, n]: Coord): void {
     this.show({ ...this.view, e, n });
+  }
+
+  /** Centres on a place only if it is out of sight, or under the controls at the edges. */
+  reveal(at: Coord): void {
+    const { x, y } = toPixel(this.view, at[0], at[1]);
+    const { width, height } = this.view;
+    if (Math.min(x, y, width - x, height - y) < EDGE_PX) this.centreOn(at);
   }
 
   zoomBy(zoom: number, x = this.view.width / 2, y = this.view.height / 2): void {

@@ -14,6 +14,8 @@ interface Props {
   role?: 'checkbox' | 'radio';
   accessibilityLabel?: string;
   disabled?: boolean;
+  /** For a row that must fit without scrolling. */
+  compact?: boolean;
 }
 
 /** Drawn 36 high, and 48 to the touch. */
@@ -25,6 +27,7 @@ export function Chip({
   role = 'checkbox',
   accessibilityLabel,
   disabled,
+  compact,
 }: Props): ReactElement {
   const ink = selected ? colors.white : colors.ink.DEFAULT;
   return (
@@ -40,10 +43,15 @@ export function Chip({
         className={classes(
           'min-h-9 min-w-12 max-w-56 flex-row items-center justify-center gap-1.5 rounded-full border px-3',
           selected ? 'border-primary bg-primary' : 'border-pressed bg-field',
+          compact && 'gap-1 px-2',
         )}
       >
-        {icon && <Icon name={icon} size={16} color={ink} />}
-        <Text numberOfLines={1} className="shrink text-sm font-semibold" style={{ color: ink }}>
+        {icon && <Icon name={icon} size={compact ? 12 : 16} color={ink} />}
+        <Text
+          numberOfLines={1}
+          className={classes('shrink font-semibold', compact ? 'text-[13px]' : 'text-sm')}
+          style={{ color: ink }}
+        >
           {label}
         </Text>
       </View>

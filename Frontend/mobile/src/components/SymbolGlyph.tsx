@@ -1,19 +1,29 @@
 import type { SymbolId } from '@cad-gis-field/core/model';
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Polyline } from 'react-native-svg';
-import { SYMBOLS } from '@/theme/symbols';
+import { SYMBOLS, type SymbolDrawing } from '@/theme/symbols';
 
-interface Props {
-  symbolId: SymbolId;
+interface Look {
   size: number;
   color: string;
 }
 
-export function SymbolGlyph({ symbolId, size, color }: Props): ReactElement {
-  const { rings, lines } = SYMBOLS[symbolId];
+/** One of the canvas's own little drawings, for a button or a list. */
+export function StrokeGlyph({
+  drawing: { rings, lines },
+  weight,
+  size,
+  color,
+}: Look & { drawing: SymbolDrawing; weight: number }): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="-1.2 -1.2 2.4 2.4">
-      <G fill="none" stroke={color} strokeWidth={0.18} strokeLinejoin="round" strokeLinecap="round">
+      <G
+        fill="none"
+        stroke={color}
+        strokeWidth={weight}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+      >
         {rings.map((radius) => (
           <Circle key={radius} r={radius} />
         ))}
@@ -23,4 +33,8 @@ export function SymbolGlyph({ symbolId, size, color }: Props): ReactElement {
       </G>
     </Svg>
   );
+}
+
+export function SymbolGlyph({ symbolId, ...look }: Look & { symbolId: SymbolId }): ReactElement {
+  return <StrokeGlyph drawing={SYMBOLS[symbolId]} weight={0.18} {...look} />;
 }

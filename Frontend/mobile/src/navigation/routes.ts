@@ -1,3 +1,4 @@
+import type { Bounds } from '@cad-gis-field/core/geometry';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -12,8 +13,8 @@ export type Routes = {
   NewProject: undefined;
   /** Without a project, the import makes one. */
   Import: { projectId?: string };
-  /** `focusId` is an entity to zoom to and select. */
-  Drawing: { projectId: string; focusId?: string };
+  /** `focusId` is an entity to zoom to and select; `area` is ground to show. */
+  Drawing: { projectId: string; focusId?: string; area?: Bounds };
   CoordinateTable: { projectId: string };
   /** `pointIds` are record ids, in the order to stake them. */
   Stakeout: { projectId: string; targetId?: string; pointIds?: string[] };

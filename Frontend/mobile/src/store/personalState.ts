@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { drawingChoiceFields } from './drawing/drawingChoices';
 import { layerChoiceFields } from './layerChoices';
 
 /** What a device remembers about a project for itself. Each field is stored on its own. */
-export const personalStateSchema = z.object({ ...layerChoiceFields });
+export const personalStateSchema = z.object({ ...layerChoiceFields, ...drawingChoiceFields });
 export type PersonalState = z.infer<typeof personalStateSchema>;

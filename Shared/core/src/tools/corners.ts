@@ -56,11 +56,9 @@ function editPath(shape: Shape, index: number, edit: (path: Path, at: number) =>
   return { ...shape, geometry: { parts: shape.geometry.parts.map((rings) => rings.map(visit)) } };
 }
 
-const spliced = <T>(items: T[], at: number, count: number, ...added: T[]): T[] => [
-  ...items.slice(0, at),
-  ...added,
-  ...items.slice(at + count),
-];
+function spliced<T>(items: T[], at: number, count: number, ...added: T[]): T[] {
+  return [...items.slice(0, at), ...added, ...items.slice(at + count)];
+}
 
 function withVertexAfter({ vertices, bulges }: Path, at: number, vertex: Coord): Path {
   const half = Math.tan(Math.atan(bulges?.[at] ?? 0) / 2);

@@ -1,15 +1,5 @@
 import type { Coord, Shape } from '@cad-gis-field/core/model';
-
-export type SnapMarker =
-  | 'endpoint'
-  | 'intersection'
-  | 'midpoint'
-  | 'nearest'
-  | 'grid'
-  | 'centre'
-  | 'perpendicular'
-  | 'extension'
-  | 'rightAngle';
+import type { SnapKind } from '@cad-gis-field/core/snapping';
 
 /** Something shown over the drawing, which can change without a tile being drawn again. */
 export type Mark =
@@ -24,7 +14,7 @@ export type Mark =
   | { kind: 'handles'; at: Coord[]; tone: 'vertex' | 'insert' | 'chosen' }
   /** Upright text, centred on a place. */
   | { kind: 'caption'; at: Coord; text: string }
-  | { kind: 'snap'; at: Coord; marker: SnapMarker }
+  | { kind: 'snap'; at: Coord; marker: SnapKind; label?: string }
   | { kind: 'grid'; spacing: number; origin: Coord }
   /** The drawing round `at`, enlarged and clear of the finger on `finger`. */
-  | { kind: 'loupe'; at: Coord; finger: Coord; marker?: SnapMarker; label?: string };
+  | { kind: 'loupe'; at: Coord; finger: Coord; marker?: SnapKind; label?: string };

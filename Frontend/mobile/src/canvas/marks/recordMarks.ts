@@ -42,6 +42,15 @@ function drawTarget(pen: Pen, { at, label }: MarkOf<'target'>): void {
   }
 }
 
+function drawSnap(pen: Pen, { at, marker, label }: MarkOf<'snap'>): void {
+  const pixel = pen.pixelOf(at);
+  pen.disc(pixel, 17, pen.studio.fill(colors.target, 0.16));
+  pen.symbols(SNAP_MARKERS[marker], [pixel], 9, pen.studio.stroke(colors.target, 2.5));
+  if (label && pixel && pen.isOnScreen(pixel)) {
+    pen.pill(label, { x: pixel.x, y: pixel.y - 32 }, colors.target);
+  }
+}
+
 function drawShapes(pen: Pen, { shapes, tone }: MarkOf<'shapes'>): void {
   const { studio } = pen;
   const line = studio.stroke(BLUE, 2.5, tone === 'preview' ? 'dashed' : 'solid');
@@ -88,11 +97,8 @@ function drawMark(pen: Pen, mark: Exclude<Mark, { kind: 'loupe' }>): void {
       if (!pixel || !pen.isOnScreen(pixel)) return;
       return pen.pill(mark.text, pixel, colors.primary.tint, colors.primary.deep);
     }
-    case 'snap': {
-      const pixel = pen.pixelOf(mark.at);
-      pen.disc(pixel, 17, studio.fill(colors.target, 0.16));
-      return pen.symbols(SNAP_MARKERS[mark.marker], [pixel], 9, studio.stroke(colors.target, 2.5));
-    }
+    case 'snap':
+      return drawSnap(pen, mark);
     case 'grid':
       return pen.outlines(
         gridLines(pen.view, mark.spacing, mark.origin),

@@ -1,10 +1,10 @@
+import type { SnapKind } from '@cad-gis-field/core/snapping';
 import type { SymbolDrawing } from '@/theme/symbols';
-import type { SnapMarker } from './mark';
 
 const lines = (...polylines: number[][]): SymbolDrawing => ({ rings: [], lines: polylines });
 
 /** The shapes that desktop CAD uses, so that a mode is known at a glance and without colour. */
-export const SNAP_MARKERS: Record<SnapMarker, SymbolDrawing> = {
+export const SNAP_MARKERS: Record<SnapKind, SymbolDrawing> = {
   endpoint: lines([-0.8, -0.8, 0.8, -0.8, 0.8, 0.8, -0.8, 0.8, -0.8, -0.8]),
   intersection: lines([-0.8, -0.8, 0.8, 0.8], [-0.8, 0.8, 0.8, -0.8]),
   midpoint: lines([0, -1, 1, 0.7, -1, 0.7, 0, -1]),

@@ -1,1 +1,15 @@
-export const properties = {} as const;
+export const properties = {
+  geometry: 'Geometry',
+  style: 'Layer and style',
+  pointId: 'ID',
+  code: 'Code',
+  description: 'Description',
+  rotation: 'Angle, anticlockwise from east',
+  unknown: 'Unknown',
+  vertex: 'Vertex {{number}} of {{count}}',
+  arc: { start: 'Start', through: 'On the arc', end: 'End' },
+  previous: 'Previous vertex',
+  next: 'Next vertex',
+  tooMany: 'This has too many vertices to list. Edit them on the drawing, with Vertices.',
+  layer: 'Layer: {{name}}',
+} as const;

@@ -1,1 +1,48 @@
-export const snapping = {} as const;
+export const snapping = {
+  title: 'Snapping',
+  toggle: '{{mode}} snap',
+  kinds: {
+    endpoint: 'Endpoint',
+    intersection: 'Intersection',
+    midpoint: 'Midpoint',
+    nearest: 'Nearest',
+    grid: 'Grid',
+    centre: 'Centre',
+    perpendicular: 'Perpendicular',
+    extension: 'Extension',
+    rightAngle: 'Right angle',
+  },
+  short: {
+    endpoint: 'End',
+    intersection: 'Inters.',
+    midpoint: 'Mid',
+    nearest: 'Near',
+    grid: 'Grid',
+  },
+  oneOff: {
+    title: 'For the next vertex only',
+    centre: { hint: 'Tap an arc or a circle to take its centre.' },
+    perpendicular: { hint: 'Tap a line or an arc to meet it squarely from the last vertex.' },
+    extension: { hint: 'Tap beyond the end of a line or an arc, in line with it.' },
+  },
+  lasting: 'Until switched off',
+  rightAngleHint: 'Keeps each new edge square to the last, or in line with it.',
+  crosshair: {
+    title: 'Crosshair',
+    hint: 'Move the drawing under a crosshair, then press Add.',
+    add: 'Add',
+  },
+  grid: {
+    title: 'Grid spacing and origin',
+    every: 'Every {{spacing}}',
+    spacing: 'Spacing',
+    originE: 'Origin easting',
+    originN: 'Origin northing',
+    tooFine: 'The spacing must be at least {{least}}.',
+  },
+  rivals: {
+    title: 'Several are close together. Which one?',
+    nearest: 'E {{e}}  N {{n}}\nNearest to your finger',
+    other: 'E {{e}}  N {{n}}\n{{apart}} {{unit}} from the first',
+  },
+} as const;

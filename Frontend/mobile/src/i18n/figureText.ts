@@ -1,0 +1,30 @@
+import { unitName } from '@cad-gis-field/core/crs';
+import type { Grid } from '@cad-gis-field/core/model';
+import type { Figures } from '@cad-gis-field/core/tools';
+import { formatBearing, formatFixed } from '@cad-gis-field/core/values';
+import { i18n } from './index';
+import { lengthText } from './positionText';
+
+export const areaText = (area: number, grid: Grid): string =>
+  i18n.t('drawing.figures.areaValue', { value: formatFixed(area, 2), unit: unitName(grid) });
+
+/** Each figure that is known, with its name. */
+export function figureTexts(figures: Figures, grid: Grid): { label: string; value: string }[] {
+  const { length, bearing, total, radius, area } = figures;
+  const totalName = area !== undefined ? 'perimeter' : length === undefined ? 'length' : 'total';
+  const values = [
+    ['length', length !== undefined && lengthText(length, grid)],
+    ['bearing', bearing !== undefined && formatBearing(bearing)],
+    [totalName, total !== undefined && lengthText(total, grid)],
+    ['radius', radius !== undefined && lengthText(radius, grid)],
+    [
+      'area',
+      area === 'crossed'
+        ? i18n.t('drawing.figures.crossed')
+        : area !== undefined && areaText(area, grid),
+    ],
+  ] as const;
+  return values.flatMap(([name, value]) =>
+    value === false ? [] : { label: i18n.t(`drawing.figures.${name}`), value },
+  );
+}

@@ -1,0 +1,68 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CanvasControls, DrawingCanvas, type Camera, type Mark } from '@/canvas';
+import { IconButton } from '@/components';
+import { ActiveLayerPill } from '@/components/layers/ActiveLayerPill';
+import { AccuracyPill } from '@/components/position/AccuracyPill';
+import { useLivePosition } from '@/hooks/useLivePosition';
+import { useDrawingStore } from '@/store/drawing/drawingStore';
+import { wantsVertex } from '@/store/drawing/vertexInput';
+import { useProjectStore } from '@/store/projectStore';
+import { Crosshair } from './Crosshair';
+import { drawingMarks } from './drawingMarks';
+import { PositionButton } from './PositionButton';
+import { onCanvasTouch } from './touchInput';
+import { useGoToPosition } from './useGoToPosition';
+
+interface Props {
+  camera: Camera;
+  onLayers: () => void;
+}
+
+/** The canvas and what floats on it. */
+export function DrawingView({ camera, onLayers }: Props): ReactElement {
+  const { t } = useTranslation();
+  const state = useDrawingStore();
+  const personal = useProjectStore((project) => project.personal);
+  const metresPerUnit = useProjectStore(({ project }) => project?.metresPerUnit ?? 1);
+  const { position, status } = useLivePosition();
+  const goToPosition = useGoToPosition(camera, position?.coord);
+
+  const toolMarks = useMemo(
+    () => drawingMarks(state, personal, camera.view),
+    [state, personal, camera],
+  );
+  const marks = useMemo((): Mark[] => {
+    if (!position) return toolMarks;
+    const accuracy = (position.accuracyM ?? 0) / metresPerUnit;
+    return [
+      { kind: 'position', at: position.coord, accuracy, stale: status === 'stale' },
+      ...toolMarks,
+    ];
+  }, [toolMarks, position, status, metresPerUnit]);
+
+  const crosshair = personal.crosshair && wantsVertex(state);
+  return (
+    <DrawingCanvas camera={camera} marks={marks} onTouch={onCanvasTouch} aims>
+      {/* The loupe may need the top of the canvas. */}
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-2 top-2 flex-row items-center justify-between gap-2"
+        style={{ opacity: state.aim?.finger ? 0 : 1 }}
+      >
+        <ActiveLayerPill onPress={onLayers} />
+        <AccuracyPill />
+      </View>
+      <CanvasControls camera={camera}>
+        <IconButton
+          variant="floating"
+          icon="locate"
+          label={t('drawing.canvas.myPosition')}
+          onPress={goToPosition}
+        />
+      </CanvasControls>
+      {crosshair ? <Crosshair camera={camera} /> : <PositionButton camera={camera} />}
+    </DrawingCanvas>
+  );
+}

@@ -1,0 +1,71 @@
+import { unitName } from '@cad-gis-field/core/crs';
+import type { Project } from '@cad-gis-field/core/model';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components';
+import { storedDraft } from '@/store/drawing/drafting';
+import { inOrder, useDrawingStore } from '@/store/drawing/drawingStore';
+import { refreshSelection } from '@/store/drawing/selecting';
+import { useProjectStore } from '@/store/projectStore';
+import { showToast } from '@/store/toastStore';
+import { DrawingDock } from './dock/DrawingDock';
+import { DrawingView } from './DrawingView';
+import { DrawingSheets, type SheetName } from './sheets/DrawingSheets';
+import { useDrawingCamera, type Focus } from './useDrawingCamera';
+
+interface Props {
+  project: Project;
+  focus: Focus;
+}
+
+export function DrawingWorkspace({ project, focus }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const projectId = project.id;
+  const camera = useDrawingCamera(projectId, focus);
+  const [sheet, setSheet] = useState<SheetName>();
+
+  useEffect(() => {
+    const count = storedDraft()?.vertices.length;
+    if (count) showToast(t('drawing.draft.restored', { count }));
+  }, [t]);
+
+  const tileRevision = useProjectStore((state) => state.tileRevision);
+  const visibility = useProjectStore((state) => state.personal.visibility);
+  useEffect(() => void inOrder(refreshSelection), [tileRevision, visibility]);
+
+  function stakeOut(): void {
+    const { selected } = useDrawingStore.getState();
+    const ids = selected.flatMap(({ point }) => point?.id ?? []);
+    const pointIds = ids.length > 1 ? ids : undefined;
+    navigation.navigate('Stakeout', { projectId, targetId: ids[0], pointIds });
+  }
+
+  return (
+    <Screen
+      title={project.name}
+      subtitle={t('drawing.subtitle', { epsg: project.crsEpsg, unit: unitName(project) })}
+      actions={[
+        { icon: 'flag-outline', label: t('common.screens.Stakeout'), onPress: stakeOut },
+        {
+          icon: 'list',
+          label: t('common.screens.CoordinateTable'),
+          onPress: () => navigation.navigate('CoordinateTable', { projectId }),
+        },
+        {
+          icon: 'ellipsis-vertical',
+          label: t('drawing.menu.title'),
+          onPress: () => setSheet('menu'),
+        },
+      ]}
+      dockClassName="gap-0 border-t-0 px-0 py-0"
+      dock={
+        <DrawingDock project={project} camera={camera} onSheet={setSheet} onStakeOut={stakeOut} />
+      }
+    >
+      <DrawingView camera={camera} onLayers={() => setSheet('layers')} />
+      <DrawingSheets project={project} camera={camera} sheet={sheet} onSheet={setSheet} />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { Feature, FeaturePatch } from '@cad-gis-field/core/editing';
+import { mapVertices, verticesOf } from '@cad-gis-field/core/geometry';
+import { coordOf, entityStyleSchema, symbolIdSchema, type Shape } from '@cad-gis-field/core/model';
+import {
+  decimalField,
+  formatFixed,
+  optionalDecimalField,
+  parseDecimal,
+} from '@cad-gis-field/core/values';
+import { z } from 'zod';
+import { attributeRows, attributesField } from '@/components/forms/attributeRows';
+
+/** Longer outlines are edited on the drawing, a vertex at a time. */
+const MAX_FORM_VERTICES = 500;
+
+export const propertiesSchema = z.object({
+  pointId: z.string().trim(),
+  code: z.string().trim(),
+  description: z.string(),
+  vertices: z.array(z.object({ e: decimalField, n: decimalField, h: optionalDecimalField })),
+  /** A circle's radius, or a text's height. */
+  size: decimalField,
+  rotation: decimalField,
+  text: z.string(),
+  symbolId: symbolIdSchema.optional(),
+  layerId: z.string(),
+  style: entityStyleSchema,
+  attributes: attributesField,
+});
+export type TypedProperties = z.input<typeof propertiesSchema>;
+export type Properties = z.output<typeof propertiesSchema>;
+
+const shown = (value: number | undefined): string =>
+  value === undefined ? '' : formatFixed(value);
+
+/** A field shows three decimals, so a figure that was left alone keeps all of its own. */
+const kept = <Value extends number | undefined>(typed: Value, stored: Value): Value =>
+  typed === parseDecimal(shown(stored)) ? stored : typed;
+
+function sizeOf(shape: Shape): number {
+  if (shape.type === 'circle') return shape.geometry.radius;
+  return shape.type === 'text' ? shape.geometry.height : 0;
+}
+
+export function typedProperties({ entity, point }: Feature): TypedProperties {
+  const vertices = verticesOf(entity);
+  return {
+    pointId: point?.pointId ?? '',
+    code: point?.code ?? '',
+    description: point?.description ?? '',
+    vertices: (vertices.length > MAX_FORM_VERTICES ? [] : vertices).map(([e, n, h]) => ({
+      e: shown(e),
+      n: shown(n),
+      h: shown(h),
+    })),
+    size: shown(sizeOf(entity)),
+    rotation: shown(entity.type === 'text' ? entity.geometry.rotation : 0),
+    text: entity.type === 'text' ? entity.text : '',
+    symbolId: entity.type === 'symbol' ? entity.symbolId : undefined,
+    layerId: entity.layerId,
+    style: entity.style,
+    attributes: attributeRows(entity.attributes),
+  };
+}
+
+function editedShape(stored: Shape, values: Properties): Shape {
+  const shape = mapVertices(stored, ([e, n, h], index) => {
+    const typed = values.vertices[index] ?? { e, n, h };
+    return coordOf(kept(typed.e, e), kept(typed.n, n), kept(typed.h, h));
+  });
+  const size = kept(values.size, sizeOf(shape));
+  if (shape.type === 'circle') return { ...shape, geometry: { ...shape.geometry, radius: size } };
+  if (shape.type === 'symbol') return { ...shape, symbolId: values.symbolId ?? shape.symbolId };
+  if (shape.type !== 'text') return shape;
+  const rotation = kept(values.rotation, shape.geometry.rotation);
+  return { ...shape, text: values.text, geometry: { ...shape.geometry, height: size, rotation } };
+}
+
+export function patchOf({ entity }: Feature, values: Properties): FeaturePatch {
+  const { pointId, code, description, layerId, style, attributes } = values;
+  const shape = editedShape(entity, values);
+  return { shape, layerId, style, attributes, point: { pointId, code, description } };
+}

@@ -1,0 +1,112 @@
+import { changeFeature, type Edit, type Feature } from '@cad-gis-field/core/editing';
+import { boundsAround, distanceBetween, SAME_CORNER } from '@cad-gis-field/core/geometry';
+import type { Coord, Layer } from '@cad-gis-field/core/model';
+import { entitiesWithVertexAt } from '@cad-gis-field/core/picking';
+import {
+  besideHandle,
+  editCorner,
+  followCorner,
+  handlesOf,
+  type CornerEdit,
+  type Handle,
+} from '@cad-gis-field/core/tools';
+import { i18n } from '@/i18n';
+import { localDatabase, readFeatures } from '@/services/storage';
+import { commit } from '../changes';
+import { pastLocks } from '../layerActions';
+import { useProjectStore } from '../projectStore';
+import { showToast } from '../toastStore';
+import { drawnProject, useDrawingStore } from './drawingStore';
+import { refreshSelection } from './selecting';
+
+const { getState, setState } = useDrawingStore;
+
+const HANDLE_PX = 20;
+
+export const chooseHandle = (handle: Handle | undefined): void =>
+  setState({ operation: { kind: 'vertices', handle }, lastSnap: undefined });
+
+export function startVertexEdit(): void {
+  const handles = handlesOf(getState().selected[0].entity);
+  chooseHandle(handles.length === 1 ? handles[0] : undefined);
+}
+
+/** The handle under a finger. A vertex wins over a middle that crowds it. */
+export function handleNear(at: Coord, scale: number): Handle | undefined {
+  const offset = (handle: Handle): number =>
+    distanceBetween(handle.at, at) / scale + (handle.insert ? HANDLE_PX / 4 : 0);
+  return handlesOf(getState().selected[0].entity)
+    .filter((handle) => offset(handle) <= HANDLE_PX)
+    .sort((a, b) => offset(a) - offset(b))[0];
+}
+
+/** Steps round the handles, for those too close together to tap. */
+export function stepHandle(current: Handle | undefined, step: 1 | -1): Handle {
+  const handles = handlesOf(getState().selected[0].entity);
+  const position = handles.findIndex(
+    (h) => h.index === current?.index && h.insert === current.insert,
+  );
+  const handle = handles[current ? (position + step + handles.length) % handles.length : 0];
+  chooseHandle(handle);
+  return handle;
+}
+
+/** Hidden layers too, or a gap would open unseen. A backdrop is left out of all editing. */
+async function neighboursAt(at: Coord, ownId: string): Promise<Feature[]> {
+  const { tiles, layers } = useProjectStore.getState();
+  const editable = new Set(layers.filter((layer) => !layer.backdrop).map(({ id }) => id));
+  const near = (await tiles?.load(boundsAround(at, SAME_CORNER), (id) => editable.has(id))) ?? [];
+  const ids = entitiesWithVertexAt({ tiles: near, at }).map((pick) => pick.entityId);
+  return readFeatures(
+    localDatabase,
+    ids.filter((id) => id !== ownId),
+  );
+}
+
+interface Followers {
+  edits: Edit[];
+  count: number;
+  lockedLayers: Set<string>;
+}
+
+async function followersOf({ entity }: Feature, edit: CornerEdit): Promise<Followers> {
+  const followers: Followers = { edits: [], count: 0, lockedLayers: new Set() };
+  const { layers, personal } = useProjectStore.getState();
+  if (!personal.sharedCorners) return followers;
+  const corner = edit.handle.insert ? besideHandle(entity, edit.handle)[0] : edit.handle.at;
+  for (const neighbour of await neighboursAt(corner as Coord, entity.id)) {
+    const shape = followCorner(neighbour.entity, entity, edit);
+    if (!shape) continue;
+    const layer = layers.find(({ id }) => id === neighbour.entity.layerId) as Layer;
+    if (layer.locked) {
+      followers.lockedLayers.add(layer.name);
+    } else {
+      followers.edits.push(...changeFeature(neighbour, { shape }));
+      followers.count++;
+    }
+  }
+  return followers;
+}
+
+/** Moves, inserts or removes a vertex of the selected entity and its neighbours, as one undo step. */
+export async function editHandle(edit: CornerEdit): Promise<boolean> {
+  const [feature] = getState().selected;
+  let followers: Followers | undefined;
+  const stored = await pastLocks(async () => {
+    followers = await followersOf(feature, edit);
+    const own = changeFeature(feature, { shape: editCorner(feature.entity, edit) });
+    await commit(drawnProject().id, [...own, ...followers.edits]);
+  });
+  if (!stored || !followers) return false;
+  // Letting go, so that a stray tap moves nothing.
+  chooseHandle(undefined);
+  await refreshSelection();
+  const { count, lockedLayers } = followers;
+  const news = [
+    count > 0 && i18n.t('drawing.vertices.followed', { count }),
+    lockedLayers.size > 0 &&
+      i18n.t('drawing.vertices.leftLocked', { layers: [...lockedLayers].join(', ') }),
+  ].filter(Boolean);
+  if (news.length > 0) showToast(news.join(' '));
+  return true;
+}

@@ -1,0 +1,54 @@
+import { changeFeature, removeFeature, type Edit, type Feature } from '@cad-gis-field/core/editing';
+import { moveShape, verticesOf } from '@cad-gis-field/core/geometry';
+import type { Coord } from '@cad-gis-field/core/model';
+import { i18n } from '@/i18n';
+import { localDatabase, readFeatures } from '@/services/storage';
+import { commit } from '../changes';
+import { pastLocks } from '../layerActions';
+import { showToast } from '../toastStore';
+import { drawnProject, inOrder, useDrawingStore } from './drawingStore';
+import { clearSelection, refreshSelection } from './selecting';
+import { undoLast } from './undoing';
+
+const { getState, setState } = useDrawingStore;
+
+/** One undo step for the whole selection. Says whether it was stored. */
+async function editSelection(editsOf: (feature: Feature) => Edit[]): Promise<boolean> {
+  const features = await readFeatures(localDatabase, getState().selection);
+  return pastLocks(() => commit(drawnProject().id, features.flatMap(editsOf)));
+}
+
+export async function deleteSelection(): Promise<void> {
+  const count = getState().selection.length;
+  if (!(await editSelection(removeFeature))) return;
+  clearSelection();
+  showToast(i18n.t('drawing.select.deleted', { count }), {
+    action: { label: i18n.t('common.undo'), onPress: () => void inOrder(undoLast) },
+  });
+}
+
+export async function sendSelectionTo(layerId: string): Promise<void> {
+  if (await editSelection((feature) => changeFeature(feature, { layerId })))
+    await refreshSelection();
+}
+
+/** Something with one vertex is picked up by it, which saves a tap. */
+export function startMove(): void {
+  const { selection, selected } = getState();
+  const vertices = selection.length === 1 ? verticesOf(selected[0].entity) : [];
+  setState({ operation: { kind: 'move', base: vertices.length === 1 ? vertices[0] : undefined } });
+}
+
+/** The first place is where the selection is picked up, the second where it is put down. */
+export async function moveVia(at: Coord, base: Coord | undefined): Promise<boolean> {
+  if (!base) {
+    setState({ operation: { kind: 'move', base: at } });
+    return true;
+  }
+  const moved = await editSelection((feature) =>
+    changeFeature(feature, { shape: moveShape(feature.entity, base, at) }),
+  );
+  if (moved) setState({ operation: undefined });
+  await refreshSelection();
+  return moved;
+}

@@ -1,0 +1,120 @@
+import type { Page } from '@playwright/test';
+import { expect } from './fixtures';
+import { button, field } from './projects';
+
+export type Pixel = { x: number; y: number };
+
+export const canvas = (page: Page) => page.getByRole('img', { name: 'Drawing canvas' });
+
+export async function takeTool(page: Page, name: string) {
+  if (['Select', 'Point', 'Line', 'Polygon'].includes(name)) {
+    await button(page, name).click();
+    return expect(button(page, name)).toHaveAttribute('aria-pressed', 'true');
+  }
+  await button(page, 'More tools').click();
+  const sheet = page.getByRole('dialog');
+  const label = new RegExp(`^${name}`);
+  await sheet.getByRole('button', { name: label }).or(sheet.getByRole('radio', { name })).click();
+  await expect(button(page, 'More tools')).toHaveAttribute('aria-pressed', 'true');
+}
+
+/** Types each vertex as `[e, n, h?]`. */
+export async function typeVertices(page: Page, ...vertices: (number | string)[][]) {
+  for (const [e, n, h] of vertices) {
+    await field(page, 'Easting').fill(String(e));
+    await field(page, 'Northing').fill(String(n));
+    if (h !== undefined) await field(page, 'Height').fill(String(h));
+    await button(page, 'Add typed coordinate').click();
+    await expect(button(page, 'Clear typed coordinate')).toBeHidden();
+  }
+}
+
+export async function finishShape(page: Page) {
+  await button(page, 'Finish').click();
+  await expect(page.getByText(/ stored\. /)).toBeVisible();
+}
+
+export async function drawTyped(page: Page, tool: 'Line' | 'Polygon', ...vertices: number[][]) {
+  await takeTool(page, tool);
+  await typeVertices(page, ...vertices);
+  await finishShape(page);
+}
+
+/** The place that the dock shows: the one aimed at, or else the last vertex. */
+export const placeShown = (page: Page) =>
+  Promise.all(
+    ['Easting', 'Northing'].map(async (name) =>
+      Number(await field(page, name).getAttribute('placeholder')),
+    ),
+  );
+
+export const expectPlace = (page: Page, e: number, n: number) =>
+  expect.poll(() => placeShown(page)).toEqual([e, n]);
+
+/**
+ * Learns where ground lies on the screen, by hovering over two empty places and reading the dock.
+ * It needs a tool that takes vertices, and holds until the view moves.
+ */
+export async function locateGround(page: Page) {
+  const box = await canvas(page).boundingBox();
+  const pixels = [100, 300].map((down) => ({ x: box.x + 6, y: box.y + down }));
+  const places = [];
+  for (const { x, y } of pixels) {
+    const before = await placeShown(page);
+    await expect(async () => {
+      await page.mouse.move(x, y + 1);
+      await page.mouse.move(x, y);
+      expect(await placeShown(page)).not.toEqual(before);
+    }).toPass();
+    await page.waitForTimeout(300);
+    places.push(await placeShown(page));
+  }
+  await page.mouse.move(box.x + 6, box.y - 10);
+  const [downE, downN] = [0, 1].map((axis) => (places[1][axis] - places[0][axis]) / 200);
+  const square = downE ** 2 + downN ** 2;
+  return (e: number, n: number, offset: Partial<Pixel> = {}): Pixel => {
+    const [dE, dN] = [e - places[0][0], n - places[0][1]];
+    return {
+      x: pixels[0].x + (dN * downE - dE * downN) / square + (offset.x ?? 0),
+      y: pixels[0].y + (dE * downE + dN * downN) / square + (offset.y ?? 0),
+    };
+  };
+}
+
+/** Real touch events. Each step lists every finger that is down. */
+export async function fingers(page: Page) {
+  const devtools = await page.context().newCDPSession(page);
+  const send = (type, points: Pixel[]) =>
+    devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map((point, id) => ({ ...point, id })),
+    });
+  let down: Pixel[] = [];
+  const press = (...points: Pixel[]) => send('touchStart', (down = points));
+  const lift = () => send('touchEnd', []);
+  async function slide(...to: Pixel[]) {
+    for (let step = 1; step <= 10; step++) {
+      const along = down.map(({ x, y }, i) => ({
+        x: x + ((to[i].x - x) * step) / 10,
+        y: y + ((to[i].y - y) * step) / 10,
+      }));
+      await send('touchMove', along);
+    }
+    down = to;
+  }
+  return {
+    press,
+    slide,
+    lift,
+    // Sent together, so that a busy machine cannot stretch a tap into a hold.
+    tap: (at: Pixel) => Promise.all([press(at), lift()]),
+    async hold(at: Pixel) {
+      await press(at);
+      await page.waitForTimeout(900);
+    },
+  };
+}
+
+/** The figure under a name in the dock, such as "Area". */
+export const figure = (page: Page, name: string) =>
+  page.getByText(name, { exact: true }).locator('xpath=following-sibling::*[1]');
