@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { importProject } from './support/import';
 import { button, createProject, field, openProject } from './support/projects';
 import { addPoint, openTable, pointRow } from './support/table';
 
@@ -30,87 +31,106 @@ async function exported(page, choice) {
   return { name: file.suggestedFilename(), text: await readFile(await file.path(), 'utf8') };
 }
 
-test.beforeEach(async ({ page }) => {
-  await createProject(page, 'Lot 7/2', 2180);
-  await openTable(page);
-  await expect(page.getByText('No points yet')).toBeVisible();
-  for (const point of POINTS) await addPoint(page, point);
+test.describe('with three typed points', () => {
+  test.beforeEach(async ({ page }) => {
+    await createProject(page, 'Lot 7/2', 2180);
+    await openTable(page);
+    await expect(page.getByText('No points yet')).toBeVisible();
+    for (const point of POINTS) await addPoint(page, point);
+  });
+
+  test('sorts naturally, and filters by text and code', async ({ page }) => {
+    await expect.poll(() => listedIds(page)).toBe('P2 P3 P10');
+    await expectAccessible(page);
+    await button(page, 'Sort by H').click();
+    await expect.poll(() => listedIds(page)).toBe('P10 P3 P2');
+    await button(page, 'Sort by H, now ascending').click();
+    await expect.poll(() => listedIds(page)).toBe('P3 P10 P2');
+    await button(page, 'Sort').click();
+    await button(page, 'Description').click();
+    await expect.poll(() => listedIds(page)).toBe('P2 P10 P3');
+
+    await page.getByRole('checkbox', { name: 'PEG' }).click();
+    await expect.poll(() => listedIds(page)).toBe('P10 P3');
+    await field(page, 'Search points').fill('oak');
+    await button(page, 'Show all points').click();
+    await field(page, 'Search points').fill('oak');
+    await expect.poll(() => listedIds(page)).toBe('P2');
+  });
+
+  test('field check 14: a bad number is refused beside its field, and an edit survives a restart', async ({
+    page,
+  }) => {
+    await pointRow(page, 'P2').click();
+    await expectAccessible(page);
+    await button(page, 'Edit').click();
+    await field(page, 'E').fill('');
+    await field(page, 'N').fill('12,3,4');
+    await button(page, 'Save').click();
+    await expect(page.getByText('Enter a number.')).toBeVisible();
+    await expect(page.getByText('This is not a number.')).toBeVisible();
+    await expectAccessible(page);
+
+    await field(page, 'E').fill('4512345,678');
+    await field(page, 'N').fill('-0,35');
+    await button(page, 'Save').click();
+    await expect(page.getByText('Edit point P2')).toBeHidden();
+
+    await page.reload();
+    await openProject(page, 'Lot 7/2');
+    await openTable(page);
+    await expect(pointRow(page, 'P2')).toContainText('4512345.678-0.350–');
+  });
+
+  test('copies a point, and shows it on the drawing', async ({ page, context }) => {
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await pointRow(page, 'P10').click();
+    await button(page, 'Copy').click();
+    await expect(page.getByText('Coordinates copied')).toBeVisible();
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+      '637253.161\t461197.24312\t-0.350',
+    );
+
+    await button(page, 'Show on drawing').click();
+    await expect(page.getByRole('heading', { name: 'Lot 7/2' })).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(page.getByRole('heading', { name: 'Projects' })).toBeVisible();
+  });
+
+  test('exports what is shown, as CSV and PDF, with text kept as text', async ({ page }) => {
+    const { name, text } = await exported(page, /^CSV Easting/);
+    expect(name).toBe('Lot 7 2 points.csv');
+    expect(text).toContain(`P10,637253.161,461197.24312,-0.350,PEG,"'=1+1",EPSG:2180,m`);
+
+    await page.getByRole('checkbox', { name: 'TREE' }).click();
+    await expect(page.getByText('1 of 3 points')).toBeVisible();
+    expect((await exported(page, /^CSV, official axes/)).text.split('\r\n')).toEqual([
+      '\ufeffID,Northing,Easting,Height,Code,Description,CRS,Unit',
+      'P2,461100.000,637260.000,,TREE,<b>Oak</b>,EPSG:2180,m',
+      '',
+    ]);
+
+    await button(page, 'Export').click();
+    await button(page, /^PDF/).click();
+    const printed = page.frameLocator('iframe[title="Lot 7 2 points.pdf"]').locator('body');
+    await expect(printed).toContainText('(EPSG:2180). Unit: m.');
+    await expect(printed).toContainText('<b>Oak</b>');
+  });
 });
 
-test('sorts naturally, and filters by text and code', async ({ page }) => {
-  await expect.poll(() => listedIds(page)).toBe('P2 P3 P10');
-  await expectAccessible(page);
-  await button(page, 'Sort by H').click();
-  await expect.poll(() => listedIds(page)).toBe('P10 P3 P2');
-  await button(page, 'Sort by H, now ascending').click();
-  await expect.poll(() => listedIds(page)).toBe('P3 P10 P2');
-  await button(page, 'Sort').click();
-  await button(page, 'Description').click();
-  await expect.poll(() => listedIds(page)).toBe('P2 P10 P3');
-
-  await page.getByRole('checkbox', { name: 'PEG' }).click();
-  await expect.poll(() => listedIds(page)).toBe('P10 P3');
-  await field(page, 'Search points').fill('oak');
-  await button(page, 'Show all points').click();
-  await field(page, 'Search points').fill('oak');
-  await expect.poll(() => listedIds(page)).toBe('P2');
-});
-
-test('field check 14: a bad number is refused beside its field, and an edit survives a restart', async ({
-  page,
-}) => {
-  await pointRow(page, 'P2').click();
-  await expectAccessible(page);
-  await button(page, 'Edit').click();
-  await field(page, 'E').fill('');
-  await field(page, 'N').fill('12,3,4');
-  await button(page, 'Save').click();
-  await expect(page.getByText('Enter a number.')).toBeVisible();
-  await expect(page.getByText('This is not a number.')).toBeVisible();
-  await expectAccessible(page);
-
-  await field(page, 'E').fill('4512345,678');
-  await field(page, 'N').fill('-0,35');
-  await button(page, 'Save').click();
-  await expect(page.getByText('Edit point P2')).toBeHidden();
-
-  await page.reload();
-  await openProject(page, 'Lot 7/2');
-  await openTable(page);
-  await expect(pointRow(page, 'P2')).toContainText('4512345.678-0.350–');
-});
-
-test('copies a point, and shows it on the drawing', async ({ page, context }) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await pointRow(page, 'P10').click();
-  await button(page, 'Copy').click();
-  await expect(page.getByText('Coordinates copied')).toBeVisible();
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    '637253.161\t461197.24312\t-0.350',
+test('a long list can be dragged straight to its end', async ({ page }) => {
+  const rows = Array.from(
+    { length: 5000 },
+    (_, i) => `P${i + 1},${500000 + i}.5,5000000.5,EPSG:32633`,
   );
-
-  await button(page, 'Show on drawing').click();
-  await expect(page.getByRole('heading', { name: 'Lot 7/2' })).toBeVisible();
-  await button(page, 'Back').click();
-  await expect(page.getByRole('heading', { name: 'Projects' })).toBeVisible();
-});
-
-test('exports what is shown, as CSV and PDF, with text kept as text', async ({ page }) => {
-  const { name, text } = await exported(page, /^CSV Easting/);
-  expect(name).toBe('Lot 7 2 points.csv');
-  expect(text).toContain(`P10,637253.161,461197.24312,-0.350,PEG,"'=1+1",EPSG:2180,m`);
-
-  await page.getByRole('checkbox', { name: 'TREE' }).click();
-  await expect(page.getByText('1 of 3 points')).toBeVisible();
-  expect((await exported(page, /^CSV, official axes/)).text.split('\r\n')).toEqual([
-    '\ufeffID,Northing,Easting,Height,Code,Description,CRS,Unit',
-    'P2,461100.000,637260.000,,TREE,<b>Oak</b>,EPSG:2180,m',
-    '',
-  ]);
-
-  await button(page, 'Export').click();
-  await button(page, /^PDF/).click();
-  const printed = page.frameLocator('iframe[title="Lot 7 2 points.pdf"]').locator('body');
-  await expect(printed).toContainText('(EPSG:2180). Unit: m.');
-  await expect(printed).toContainText('<b>Oak</b>');
+  await importProject(page, {
+    name: 'long.csv',
+    text: ['ID,Easting,Northing,CRS', ...rows].join('\n'),
+  });
+  await openTable(page);
+  await page.getByText('P5', { exact: true }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(page.getByText('P5000', { exact: true })).toBeInViewport({ timeout: 2000 });
+  }).toPass({ timeout: 20_000 });
 });

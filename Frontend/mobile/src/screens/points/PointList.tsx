@@ -1,6 +1,6 @@
 import type { Grid } from '@cad-gis-field/core/model';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button, EmptyState, Icon, SPEED_DIAL_CLEARANCE, Text } from '@/components';
@@ -54,6 +54,26 @@ function Headings({ table: { sort, sortBy } }: Pick<Props, 'table'>): ReactEleme
   );
 }
 
+const FIRST_ROWS = 30;
+
+/**
+ * FlashList guesses 200 dp for each row until it has measured one, and a far jump in a long list
+ * laid out on that guess lands on blank space. So it measures a few rows before it gets them all.
+ */
+function Rows({ table: { shown }, grid, onOpen }: Props): ReactElement {
+  const [measured, setMeasured] = useState(false);
+  return (
+    <FlashList
+      data={measured ? shown : shown.slice(0, FIRST_ROWS)}
+      onLoad={() => setMeasured(true)}
+      keyExtractor={(row) => row.point.id}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: SPEED_DIAL_CLEARANCE }}
+      renderItem={({ item }) => <PointListRow row={item} grid={grid} onOpen={onOpen} />}
+    />
+  );
+}
+
 export function PointList({ table, grid, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   if (table.shown.length === 0) {
@@ -70,16 +90,8 @@ export function PointList({ table, grid, onOpen }: Props): ReactElement {
   return (
     <>
       <Headings table={table} />
-      <FlashList
-        // A new order or filter starts again at the top.
-        key={table.arrangement}
-        data={table.shown}
-        keyExtractor={(row) => row.point.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: SPEED_DIAL_CLEARANCE }}
-        renderItem={({ item }) => <PointListRow row={item} grid={grid} onOpen={onOpen} />}
-      />
+      {/* A new order or filter starts again at the top. */}
+      <Rows key={table.arrangement} table={table} grid={grid} onOpen={onOpen} />
     </>
   );
 }

@@ -29,7 +29,7 @@ export const PointListRow = memo(function PointListRow({ row, grid, onOpen }: Pr
     <Pressable
       role="button"
       onPress={() => onOpen(point.id)}
-      className="min-h-[60px] flex-row items-center border-b border-rule bg-white px-3 py-1.5 active:bg-rule"
+      className="min-h-[62px] flex-row items-center border-b border-rule bg-white px-3 py-1.5 active:bg-rule"
     >
       <Text
         numberOfLines={3}
