@@ -22,6 +22,8 @@ export const projectSchema = z.object({
   localOnly: z.boolean(),
   syncState: z.enum(['synced', 'pending', 'conflict', 'offline']),
   attributes: attributesSchema,
+  /** Parcel attributes kept out of search and exports, besides those that name an owner. */
+  privateFields: z.array(z.string()).optional(),
 });
 export type Project = z.infer<typeof projectSchema>;
 

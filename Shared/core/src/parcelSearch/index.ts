@@ -1,0 +1,8 @@
+export type { SearchEntry } from './block';
+export type { Facet } from './facets';
+export type { ParcelFilters } from './filters';
+export * from './highlight';
+export * from './ownerFields';
+export * from './parcelIndex';
+export type { MatchKind } from './plan';
+export type { ParcelHit, ParcelQuery, ParcelResults } from './search';

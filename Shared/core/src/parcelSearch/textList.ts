@@ -1,0 +1,75 @@
+/** Many texts in one string, each between line breaks, so that one native search covers them all. */
+export interface TextList {
+  text: string;
+  /** Of the break before each item, and of the last break. */
+  starts: Uint32Array;
+}
+
+export function textListOf(items: string[]): TextList {
+  const starts = new Uint32Array(items.length + 1);
+  for (let i = 0; i < items.length; i++) starts[i + 1] = starts[i] + items[i].length + 1;
+  return { text: ['', ...items, ''].join('\n'), starts };
+}
+
+export const itemAt = ({ text, starts }: TextList, index: number): string =>
+  text.slice(starts[index] + 1, starts[index + 1]);
+
+/** Visits each item that holds `needle`, once. */
+export function forEachHolding(
+  { text, starts }: TextList,
+  needle: string,
+  visit: (index: number) => void,
+): void {
+  let low = 0;
+  for (let at = text.indexOf(needle); at >= 0; at = text.indexOf(needle, starts[++low])) {
+    let high = starts[low + 1] > at ? low : starts.length - 2;
+    while (low < high) {
+      const middle = (low + high + 1) >> 1;
+      if (starts[middle] <= at) low = middle;
+      else high = middle - 1;
+    }
+    visit(low);
+  }
+}
+
+const GRAM_BITS = 1 << 13;
+
+/** A hash of each pair and each triple of neighbouring characters. */
+function forEachGram(text: string, visit: (gram: number) => void): void {
+  for (let at = 1; at < text.length; at++) {
+    const pair = text.charCodeAt(at - 1) * 419 + text.charCodeAt(at) * 23;
+    visit(pair % GRAM_BITS);
+    if (at > 1) visit((pair + text.charCodeAt(at - 2) * 2903) % GRAM_BITS);
+  }
+}
+
+/** A list that can often say, without a search, that it lacks a needle. */
+export interface ScreenedList extends TextList {
+  grams: Uint8Array;
+}
+
+export function screenedListOf(items: string[]): ScreenedList {
+  const list = textListOf(items);
+  const grams = new Uint8Array(GRAM_BITS / 8);
+  forEachGram(list.text, (gram) => (grams[gram >> 3] |= 1 << (gram & 7)));
+  return { ...list, grams };
+}
+
+export interface Needle {
+  text: string;
+  grams: number[];
+}
+
+export function needleOf(text: string): Needle {
+  const grams: number[] = [];
+  forEachGram(text, (gram) => grams.push(gram));
+  // A needle's opening break and space are in every list, so its end tells more.
+  return { text, grams: grams.reverse() };
+}
+
+export function mayHold({ grams: held }: ScreenedList, { grams }: Needle): boolean {
+  for (let i = 0; i < grams.length; i++) {
+    if ((held[grams[i] >> 3] & (1 << (grams[i] & 7))) === 0) return false;
+  }
+  return true;
+}
