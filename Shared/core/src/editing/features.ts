@@ -1,5 +1,13 @@
 import type { Attributes, Coord, Entity, EntityStyle, Parcel, PointRecord, Shape } from '../model';
-import { created, removed, sameContent, updated, type Edit, type Unstamped } from './change';
+import {
+  created,
+  removed,
+  sameContent,
+  updated,
+  type Edit,
+  type EditOf,
+  type Unstamped,
+} from './change';
 import { measureParcel, type ParcelFacts } from './parcels';
 import { editProblem } from './rules';
 
@@ -35,7 +43,7 @@ export function shapeOf(shape: Shape): Shape {
 }
 
 /** Adds any shape but a point, which needs `addPoint`. */
-export function addShape(placement: Placement, shape: Shape): Edit {
+export function addShape(placement: Placement, shape: Shape): EditOf<'entities'> {
   const { id, projectId, layerId, style = {}, attributes = {} } = placement;
   const entity = { id, projectId, layerId, style, attributes, deleted: false };
   return created('entities', Object.assign(entity, shapeOf(shape)));

@@ -1,0 +1,6 @@
+export * from './findOutlines';
+export * from './outlineEdits';
+export { placeInside } from './placeInside';
+export * from './registeredArea';
+export * from './registers';
+export type { Work } from './work';
