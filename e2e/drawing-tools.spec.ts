@@ -216,6 +216,6 @@ test('Properties edits geometry, style and attributes, and keeps untouched digit
   await openTable(page);
   await pointRow(page, 'BM1').click();
   await button(page, /^Edit/).click();
-  await expect(field(page, 'Easting')).toHaveValue('10.123456');
-  await expect(field(page, 'Northing')).toHaveValue('21.500');
+  await expect(field(page, 'E')).toHaveValue('10.123456');
+  await expect(field(page, 'N')).toHaveValue('21.500');
 });

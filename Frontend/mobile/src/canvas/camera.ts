@@ -17,11 +17,14 @@ export class Camera {
   readonly live: SharedValue<View>;
   readonly seen: StoreApi<{ view: View; moving: boolean }>;
   /** Whether the user or the app has pointed it anywhere yet. */
-  moved = false;
+  pointed: boolean;
+  /** Whether it keeps up with the position. */
+  following = false;
   private whenSized: (() => void) | undefined;
 
   constructor(viewpoint?: Viewpoint) {
     const view = { ...FIRST_VIEW, ...viewpoint };
+    this.pointed = viewpoint !== undefined;
     this.live = makeMutable(view);
     this.seen = createStore(() => ({ view, moving: false }));
   }
@@ -31,7 +34,8 @@ export class Camera {
   }
 
   readonly report = (view: View, moving: boolean): void => {
-    this.moved = true;
+    this.pointed = true;
+    if (moving) this.following = false;
     this.seen.setState({ view, moving });
   };
 
@@ -50,13 +54,21 @@ export class Camera {
 
   fit(bounds: Bounds, closestScale = CLOSE_SCALE): void {
     if (isEmptyBounds(bounds)) return;
-    this.moved = true;
+    this.pointed = true;
+    this.following = false;
     if (this.view.width === 0) this.whenSized = () => this.fit(bounds, closestScale);
     else this.show(fitted(this.view, bounds, closestScale));
   }
 
   centreOn([e, n]: Coord): void {
+    this.following = false;
     this.show({ ...this.view, e, n });
+  }
+
+  /** Goes to the position, at once if it is known. */
+  follow(here: Coord | undefined): void {
+    if (here) this.centreOn(here);
+    this.following = true;
   }
 
   /** Centres on a place only if it is out of sight, or under the controls at the edges. */

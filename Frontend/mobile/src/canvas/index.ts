@@ -5,3 +5,4 @@ export { DrawingCanvas } from './DrawingCanvas';
 export type { Mark } from './marks/mark';
 export { groundBounds, toGround, toPixel, type View } from './view';
 export { visibleExtent } from './visibleExtent';
+export { useFollowing } from './useFollowing';

@@ -19,7 +19,9 @@ async function step(from: Pile, to: Pile): Promise<void> {
       [from]: history[from].filter((other) => other !== change),
     }));
   try {
-    await applyChange(projectId, from === 'past' ? reversed(change) : change);
+    // Redo reverses the undo, which left tombstones where the change first found nothing.
+    const undoing = reversed(change);
+    await applyChange(projectId, from === 'past' ? undoing : reversed(undoing));
   } catch (error) {
     if (isOvertaken(error)) take();
     throw error;

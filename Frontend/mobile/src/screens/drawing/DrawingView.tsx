@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CanvasControls, DrawingCanvas, type Camera, type Mark } from '@/canvas';
+import { CanvasControls, DrawingCanvas, useFollowing, type Camera } from '@/canvas';
 import { IconButton } from '@/components';
 import { ActiveLayerPill } from '@/components/layers/ActiveLayerPill';
 import { AccuracyPill } from '@/components/position/AccuracyPill';
 import { useLivePosition } from '@/hooks/useLivePosition';
+import { useWayMarks } from '@/hooks/useWayMarks';
 import { useDrawingStore } from '@/store/drawing/drawingStore';
 import { wantsVertex } from '@/store/drawing/vertexInput';
 import { useProjectStore } from '@/store/projectStore';
@@ -13,7 +15,6 @@ import { Crosshair } from './Crosshair';
 import { drawingMarks } from './drawingMarks';
 import { PositionButton } from './PositionButton';
 import { onCanvasTouch } from './touchInput';
-import { useGoToPosition } from './useGoToPosition';
 
 interface Props {
   camera: Camera;
@@ -25,24 +26,18 @@ export function DrawingView({ camera, onLayers }: Props): ReactElement {
   const { t } = useTranslation();
   const state = useDrawingStore();
   const personal = useProjectStore((project) => project.personal);
-  const metresPerUnit = useProjectStore(({ project }) => project?.metresPerUnit ?? 1);
-  const { position, status } = useLivePosition();
-  const goToPosition = useGoToPosition(camera, position?.coord);
+  const live = useLivePosition();
+  const positionMarks = useWayMarks(live);
+  const goToPosition = useFollowing(camera, live.position?.coord);
+  const focused = useIsFocused();
 
   const toolMarks = useMemo(
     () => drawingMarks(state, personal, camera.view),
     [state, personal, camera],
   );
-  const marks = useMemo((): Mark[] => {
-    if (!position) return toolMarks;
-    const accuracy = (position.accuracyM ?? 0) / metresPerUnit;
-    return [
-      { kind: 'position', at: position.coord, accuracy, stale: status === 'stale' },
-      ...toolMarks,
-    ];
-  }, [toolMarks, position, status, metresPerUnit]);
+  const marks = useMemo(() => [...positionMarks, ...toolMarks], [positionMarks, toolMarks]);
 
-  const crosshair = personal.crosshair && wantsVertex(state);
+  const crosshair = focused && personal.crosshair && wantsVertex(state);
   return (
     <DrawingCanvas camera={camera} marks={marks} onTouch={onCanvasTouch} aims>
       {/* The loupe may need the top of the canvas. */}

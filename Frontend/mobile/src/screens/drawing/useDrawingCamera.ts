@@ -1,6 +1,6 @@
 import { shapeBounds, type Bounds } from '@cad-gis-field/core/geometry';
-import { useEffect, useState } from 'react';
-import { useCamera, visibleExtent, type Camera } from '@/canvas';
+import { useEffect } from 'react';
+import { useCamera, type Camera } from '@/canvas';
 import { chooseTool, storedDraft } from '@/store/drawing/drafting';
 import { inOrder, useDrawingStore } from '@/store/drawing/drawingStore';
 import { select } from '@/store/drawing/selecting';
@@ -21,15 +21,9 @@ async function showEntity(camera: Camera, id: string): Promise<void> {
   if (feature) camera.fit(shapeBounds(feature.entity));
 }
 
-/** Starts where the project was left, or on all of it, and follows what the route asks to see. */
+/** Starts where the project was left, and follows what the route asks to see. */
 export function useDrawingCamera(projectId: string, focus: Focus): Camera {
-  const [viewpoint] = useState(() => useProjectStore.getState().personal.viewpoint);
-  const camera = useCamera(viewpoint);
-  const ready = useProjectStore((state) => state.tileRevision > 0);
-
-  useEffect(() => {
-    if (ready && !viewpoint && !camera.moved) camera.fit(visibleExtent());
-  }, [camera, ready, viewpoint]);
+  const camera = useCamera(useProjectStore.getState().personal.viewpoint);
 
   useEffect(() => {
     const { focusId, area } = focus;
@@ -43,7 +37,7 @@ export function useDrawingCamera(projectId: string, focus: Focus): Camera {
       timer = undefined;
       const { e, n, scale, rotation } = camera.view;
       // Losing the view is harmless, and the next real write will report a full disk.
-      if (isOpen(projectId) && camera.moved) {
+      if (isOpen(projectId) && camera.pointed) {
         setPersonal({ viewpoint: { e, n, scale, rotation } }).catch(() => undefined);
       }
     };

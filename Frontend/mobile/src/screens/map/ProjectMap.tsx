@@ -1,10 +1,10 @@
-import { boundsAround } from '@cad-gis-field/core/geometry';
+import { boundsAround, boundsOfCoords } from '@cad-gis-field/core/geometry';
 import type { PointRecord, Project } from '@cad-gis-field/core/model';
 import { pickAt } from '@cad-gis-field/core/picking';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CanvasControls, DrawingCanvas, type CanvasTouch } from '@/canvas';
+import { CanvasControls, DrawingCanvas, useCamera, useFollowing, type CanvasTouch } from '@/canvas';
 import { ErrorBanner, IconButton, Screen } from '@/components';
 import { AccuracyPill } from '@/components/position/AccuracyPill';
 import { TargetSheet } from '@/components/stakeout/TargetSheet';
@@ -14,7 +14,6 @@ import { useWayMarks } from '@/hooks/useWayMarks';
 import { isLayerVisible, useProjectStore } from '@/store/projectStore';
 import { MapDock } from './MapDock';
 import { ProjectSheet } from './ProjectSheet';
-import { useMapCamera } from './useMapCamera';
 
 /** Half of a 48 dp target. */
 const TAP_RADIUS_PX = 24;
@@ -32,7 +31,9 @@ function tappedPointId({ at, view }: CanvasTouch): string | undefined {
 export function ProjectMap({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
   const live = useLivePosition();
-  const { camera, locate, showWayTo } = useMapCamera(live.position?.coord);
+  const here = live.position?.coord;
+  const camera = useCamera();
+  const locate = useFollowing(camera, here);
   const { targets, error } = useTargets(project.id);
   const [sheet, setSheet] = useState<'points' | 'projects'>();
   const [targetId, setTargetId] = useState<string>();
@@ -45,7 +46,7 @@ export function ProjectMap({ project }: { project: Project }): ReactElement {
 
   function choose(point: PointRecord): void {
     setTargetId(point.id);
-    showWayTo([point.e, point.n]);
+    camera.fit(boundsOfCoords([[point.e, point.n], ...(here ? [here] : [])]));
   }
 
   return (

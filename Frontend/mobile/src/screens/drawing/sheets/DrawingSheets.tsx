@@ -1,4 +1,5 @@
 import type { Project } from '@cad-gis-field/core/model';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Camera } from '@/canvas';
 import { ProjectDetailsSheet } from '@/components/projects/ProjectDetailsSheet';
@@ -28,6 +29,8 @@ interface Props {
 export function DrawingSheets({ project, camera, sheet, onSheet }: Props): ReactElement | null {
   const wantsText = useProjectStore(({ personal }) => personal.draft?.tool === 'text');
   const feature = useDrawingStore((state) => state.selected[0]);
+  // Stakeout can stack a second Drawing over this one.
+  const focused = useIsFocused();
   const close = (): void => onSheet(undefined);
 
   switch (sheet) {
@@ -54,6 +57,6 @@ export function DrawingSheets({ project, camera, sheet, onSheet }: Props): React
         />
       );
     default:
-      return wantsText ? <TextSheet project={project} view={camera.view} /> : null;
+      return wantsText && focused ? <TextSheet project={project} view={camera.view} /> : null;
   }
 }
