@@ -11,7 +11,7 @@ function mayMeet({ keys, texts }: Block, { inNumber, inText }: Condition): boole
 }
 
 export function mayMeetAll(block: Block, conditions: Condition[]): boolean {
-  for (let i = 0; i < conditions.length; i++) if (!mayMeet(block, conditions[i])) return false;
+  for (let i = conditions.length - 1; i >= 0; i--) if (!mayMeet(block, conditions[i])) return false;
   return true;
 }
 
@@ -19,14 +19,16 @@ export function mayMeetAll(block: Block, conditions: Condition[]): boolean {
 function slotsMeeting(block: Block, { inNumber, inText }: Condition, among?: Slots): Slots {
   const { keys, texts } = block;
   const slots = noSlots();
-  for (const needle of inText) {
+  for (let i = 0; i < inText.length; i++) {
+    const needle = inText[i];
     if (!mayHold(texts, needle)) continue;
     forEachHolding(texts, needle.text, (value) => addMembers(slots, block, value));
   }
-  for (const needle of inNumber) {
+  for (let i = 0; i < inNumber.length; i++) {
+    const needle = inNumber[i];
     if (!mayHold(keys, needle)) continue;
     if (!among) forEachHolding(keys, needle.text, (slot) => addSlot(slots, slot));
-    else if (keys.text.includes(needle.text)) {
+    else {
       forEachSlot(among, (slot) => {
         const key = keys.text.slice(keys.starts[slot], keys.starts[slot + 1] + 1);
         if (key.includes(needle.text)) addSlot(slots, slot);

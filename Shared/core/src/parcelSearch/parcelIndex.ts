@@ -82,7 +82,10 @@ export class ParcelIndex {
 
   private rowOf({ id, parcelNumber, attributes, areaM2 = NaN, bounds }: SearchEntry): Row {
     const key = tokenise(parcelNumber);
-    const fields = publicFields(attributes, this.privateFields);
+    // Most files keep the number among the attributes too, where it would be searched twice.
+    const fields = publicFields(attributes, this.privateFields).filter(
+      ([, value]) => value !== parcelNumber,
+    );
     return { id, key, order: orderOf(key, id), fields, areaM2, bounds };
   }
 
@@ -92,7 +95,7 @@ export class ParcelIndex {
     for (let first = 0; first < rows.length; first += size) {
       yield;
       const block = packBlock(rows.slice(first, first + size));
-      this.vocabulary.learn(block.texts.text);
+      this.vocabulary.learn(block.texts.text + block.keys.text);
       blocks.push(block);
     }
     return blocks;

@@ -47,33 +47,23 @@ function numberTiers(phrase: string): Tier[] {
   return needles.map(([kind, needle]) => ({ kind, conditions: [condition([needle])] }));
 }
 
-function anywhere(word: string, corrections: string[] = []): Condition {
+function anywhere(word: string): Condition {
   const inside = isLetter(word[0]) && word.length >= SHORTEST_INSIDE;
-  const meant = corrections.map((correction) => ` ${correction}`);
-  return condition([` ${word}`], [inside ? word : ` ${word}`, ...meant]);
+  return condition([` ${word}`], [inside ? word : ` ${word}`]);
 }
 
-function wordTiers(phrase: string, vocabulary: Vocabulary): Tier[] {
-  const all = wordsOf(phrase);
-  const numbers = all.filter((word) => isDigit(word[0]));
-  const words = all.filter((word) => !isDigit(word[0]));
-  if (words.length === 0) return [];
+function nearly(word: string, corrections: string[], vocabulary: Vocabulary): Condition {
+  const { inNumber, inText } = vocabulary.mayHold(word) ? anywhere(word) : condition([]);
+  return { inNumber, inText: [...inText, ...corrections.map((meant) => needleOf(` ${meant}`))] };
+}
 
-  // Beside words, a number most likely is the parcel's own: `isiklar 104`.
-  const readings = [numbers.map((number) => anywhere(number))];
-  if (numbers.length > 0) {
-    const last = numbers[numbers.length - 1];
-    const others = readings[0].slice(0, -1);
-    const own = [`\n ${last} \n`, `\n ${last} `, ` ${last} `];
-    readings.unshift(...own.map((needle) => [...others, condition([needle])]));
-  }
-  const tiersOf = (kind: MatchKind, conditions: Condition[]): Tier[] =>
-    readings.map((reading) => ({ kind, conditions: [...conditions, ...reading] }));
-
-  const asTyped = words.map((word) => anywhere(word));
-  const forgiven = words.map((word) => anywhere(word, vocabulary.corrections(word)));
-  const hasTypos = forgiven.some(({ inText }) => inText.length > 1);
-  return [...tiersOf('attribute', asTyped), ...(hasTypos ? tiersOf('near', forgiven) : [])];
+/** Beside words, the last number most likely is the parcel's own: `isiklar 104`. */
+function readingsOf(numbers: string[]): Condition[][] {
+  const loose = numbers.map(anywhere);
+  if (numbers.length === 0) return [loose];
+  const last = numbers[numbers.length - 1];
+  const own = [`\n ${last} \n`, `\n ${last} `, ` ${last} `];
+  return [...own.map((needle) => [...loose.slice(0, -1), condition([needle])]), loose];
 }
 
 /** The ranks of a query, best first. An empty box lists every parcel. */
@@ -81,9 +71,21 @@ export function planOf(text: string, vocabulary: Vocabulary): Tier[] {
   if (text.trim() === '') return [{ kind: 'listed', conditions: [] }];
   const phrase = tokenise(text).trim();
   if (phrase === '') return [];
-  return [
-    ...numberTiers(phrase),
-    { kind: 'attribute', conditions: [condition([], [` ${phrase}`])] },
-    ...wordTiers(phrase, vocabulary),
-  ];
+  const all = wordsOf(phrase);
+  const words = all.filter((word) => !isDigit(word[0]));
+  const readings = words.length > 0 ? readingsOf(all.filter((word) => isDigit(word[0]))) : [];
+  const wordTiers = (kind: MatchKind, conditions: Condition[]): Tier[] =>
+    readings.map((reading) => ({ kind, conditions: [...conditions, ...reading] }));
+
+  const tiers: Tier[] = [];
+  if (words.every((word) => vocabulary.mayHold(word))) {
+    const inOneValue: Tier = { kind: 'attribute', conditions: [condition([], [` ${phrase}`])] };
+    tiers.push(...numberTiers(phrase), inOneValue, ...wordTiers('attribute', words.map(anywhere)));
+  }
+  const corrections = words.map((word) => vocabulary.corrections(word));
+  if (corrections.some((meant) => meant.length > 0)) {
+    const forgiven = words.map((word, at) => nearly(word, corrections[at], vocabulary));
+    tiers.push(...wordTiers('near', forgiven));
+  }
+  return tiers;
 }

@@ -34,12 +34,17 @@ export function forEachHolding(
 
 const GRAM_BITS = 1 << 13;
 
-/** A hash of each pair and each triple of neighbouring characters. */
+/** A hash of each run of two, three and four characters. */
 function forEachGram(text: string, visit: (gram: number) => void): void {
+  let [one, two, three] = [text.charCodeAt(0), 0, 0];
   for (let at = 1; at < text.length; at++) {
-    const pair = text.charCodeAt(at - 1) * 419 + text.charCodeAt(at) * 23;
-    visit(pair % GRAM_BITS);
-    if (at > 1) visit((pair + text.charCodeAt(at - 2) * 2903) % GRAM_BITS);
+    const code = text.charCodeAt(at);
+    if (at > 2) visit((three * 419 + code) % GRAM_BITS);
+    three = (two * 419 + code) % GRAM_BITS;
+    if (at > 1) visit(three);
+    two = (one * 419 + code) % GRAM_BITS;
+    visit(two);
+    one = code;
   }
 }
 
@@ -63,8 +68,9 @@ export interface Needle {
 export function needleOf(text: string): Needle {
   const grams: number[] = [];
   forEachGram(text, (gram) => grams.push(gram));
-  // A needle's opening break and space are in every list, so its end tells more.
-  return { text, grams: grams.reverse() };
+  // Its longest runs tell most, and from its fourth character on they hold the shorter ones.
+  const longest = grams.length > 3 ? grams.filter((_, at) => at > 0 && at % 3 === 0) : grams;
+  return { text, grams: longest };
 }
 
 export function mayHold({ grams: held }: ScreenedList, { grams }: Needle): boolean {

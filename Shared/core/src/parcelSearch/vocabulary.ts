@@ -3,6 +3,8 @@ import { isLetter } from './tokens';
 /** In a shorter word, one wrong letter makes another word. */
 const SHORTEST_FORGIVEN = 4;
 
+const isWord = (token: string): boolean => token.length >= SHORTEST_FORGIVEN && isLetter(token[0]);
+
 /** The start of `word` that is one typo from `typed`: a letter wrong, missing, added or swapped. */
 function meantBy(typed: string, word: string): string | undefined {
   let at = 0;
@@ -18,22 +20,27 @@ function meantBy(typed: string, word: string): string | undefined {
   ].find((meant) => meant.length >= SHORTEST_FORGIVEN && word.startsWith(meant));
 }
 
-/** Every word of the attributes. One that has since gone stays, and then finds nothing. */
+/** Every word of the numbers and attributes. One that has since gone stays, and then finds nothing. */
 export class Vocabulary {
   private readonly known = new Set<string>();
   private text = ' ';
 
   learn(tokens: string): void {
     for (const word of tokens.split(' ')) {
-      if (word.length < SHORTEST_FORGIVEN || !isLetter(word[0]) || this.known.has(word)) continue;
+      if (!isWord(word) || this.known.has(word)) continue;
       this.known.add(word);
       this.text += `${word} `;
     }
   }
 
+  /** False only where no parcel can hold the token as it was typed. */
+  mayHold(token: string): boolean {
+    return !isWord(token) || this.text.includes(token);
+  }
+
   /** What may have been meant by a word, or by the start of one. A number has no corrections. */
   corrections(typed: string): string[] {
-    if (typed.length < SHORTEST_FORGIVEN || !isLetter(typed[0])) return [];
+    if (!isWord(typed)) return [];
     const { text } = this;
     const found = new Set<string>();
     // One typo leaves whole either what comes before the middle letter or what follows it.
