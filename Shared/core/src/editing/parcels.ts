@@ -1,6 +1,6 @@
 import { crossesItself, shapeArea, shapeBounds } from '../geometry';
 import type { Parcel, ShapeOf } from '../model';
-import { created, removed, updated, type Edit, type Unstamped } from './change';
+import { created, removed, updated, type Edit, type EditOf, type Unstamped } from './change';
 import type { Feature } from './features';
 import { editProblem } from './rules';
 
@@ -43,18 +43,19 @@ export const addParcel = (
 ): Edit => created('parcels', parcelOf(entity, facts, metresPerUnit));
 
 // Restating the entity has its layer's lock checked and its label drawn again.
-const restated = (entity: Feature['entity']): Edit => updated('entities', entity, {});
+const restated = (entity: Feature['entity']): EditOf<'entities'> => updated('entities', entity, {});
 
-/** Makes a stored polygon a parcel, or gives a parcel other facts. */
+/** Makes a stored polygon a parcel, together with any other edit of the polygon. */
 export function setParcel(
   { entity, parcel, formerParcel }: Feature,
   facts: ParcelFacts,
   metresPerUnit: number,
+  entityEdit = restated(entity),
 ): Edit[] {
-  const after = parcelOf(entity, facts, metresPerUnit);
-  return [restated(entity), { table: 'parcels', before: parcel ?? formerParcel, after }];
+  const after = parcelOf(entityEdit.after, facts, metresPerUnit);
+  return [entityEdit, { table: 'parcels', before: parcel ?? formerParcel, after }];
 }
 
 /** Leaves a plain polygon. */
-export const unsetParcel = ({ entity, parcel }: Feature): Edit[] =>
-  parcel ? [restated(entity), removed('parcels', parcel)] : [];
+export const unsetParcel = ({ entity, parcel }: Feature, entityEdit = restated(entity)): Edit[] =>
+  parcel ? [entityEdit, removed('parcels', parcel)] : [];

@@ -1,6 +1,6 @@
 import type { Feature } from '../editing';
-import { containsPoint, crossesItself } from '../geometry';
-import type { Coord, ShapeOf } from '../model';
+import { containsPoint, crossesItself, type Bounds } from '../geometry';
+import type { Coord, Shape, ShapeOf } from '../model';
 import { facesOf } from './faces';
 import { attributeNumbers, labelRegions, labelsOf, type Label, type Labelling } from './labels';
 import { placeInside } from './placeInside';
@@ -25,7 +25,7 @@ interface Candidate extends Region {
   feature?: Feature;
 }
 
-export type Outline = Candidate & Labelling;
+export type Outline = Candidate & Labelling & { selfCrossing: boolean };
 
 export interface FoundOutlines {
   /** Those with one number that is surely theirs. */
@@ -34,6 +34,8 @@ export interface FoundOutlines {
   unsettled: Outline[];
   /** How many outlines are parcels already. */
   known: number;
+  /** Every outline over an area, for a picture. */
+  surroundingsOf: (area: Bounds) => Shape[];
 }
 
 const insideOf = ({ shape }: Region): Coord => placeInside(shape.geometry.parts[0]);
@@ -144,13 +146,19 @@ export function* findOutlines(drawing: Drawing): Work<FoundOutlines> {
 
   const isNumbered = (one: Candidate): boolean => labellings.has(one) || !!one.feature?.parcel;
   const known = yield* indexRegions(yield* polygonsOf(parcels, 0.93), 0.93);
-  const found: FoundOutlines = { numbered: [], unsettled: [], known: 0 };
+  const found: FoundOutlines = {
+    numbered: [],
+    unsettled: [],
+    known: 0,
+    surroundingsOf: (area) => index.near(area).map(({ shape }) => shape),
+  };
   yield* inSlices(candidates, 0.93, 1, (candidate) => {
     if (candidate.feature?.parcel) return void found.known++;
     const labelling = labellings.get(candidate);
     const outline = {
       ...(labelling ? withoutEnclaves(candidate, index, isNumbered) : candidate),
       ...(labelling ?? { numbers: [], doubtful: false }),
+      selfCrossing: candidate.feature !== undefined && crossesItself(candidate.shape),
     };
     const made = known.near(outline.bounds).some((parcel) => isMade(outline, parcel, reach));
     if (made) found.known++;

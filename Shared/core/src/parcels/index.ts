@@ -1,4 +1,5 @@
 export * from './findOutlines';
+export * from './layerNames';
 export * from './outlineEdits';
 export { placeInside } from './placeInside';
 export * from './registeredArea';

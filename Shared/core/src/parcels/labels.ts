@@ -51,10 +51,10 @@ export function* labelsOf(features: Feature[], done: number): Work<Label[]> {
   yield* inSlices(features, done, done, ({ entity, point }) => {
     const block = JSON.stringify(entity.attributes);
     const tagged = numberIn(entity.attributes);
-    if (entity.type === 'text') {
+    // A block's other texts may stand well away from its number.
+    if (entity.type === 'text' && (!tagged || tagged.includes(entity.text.trim()))) {
       const number = tagged ?? withoutArea(entity.text);
-      // A block's other texts may stand well away from its number.
-      if (!number || (tagged && !tagged.includes(entity.text.trim()))) return;
+      if (!number) return;
       const { position: at, height } = entity.geometry;
       labels.push({
         number,

@@ -1,25 +1,6 @@
 import type { Attributes } from '@cad-gis-field/core/model';
+import { readDescription } from './description';
 import type { KmlElement } from './element';
-
-const ENTITIES: Record<string, string> = {
-  amp: '&',
-  lt: '<',
-  gt: '>',
-  quot: '"',
-  nbsp: ' ',
-  '#39': "'",
-};
-
-/** A description is HTML, either escaped or as elements. */
-function plainTextOf(html: string): string {
-  if (!html.includes('<') && !html.includes('&')) return html;
-  const body = html.slice(Math.max(0, html.indexOf('<body')));
-  return body
-    .replace(/<\/?[a-z!][^<>]*>/gi, ' ')
-    .replace(/&(amp|lt|gt|quot|nbsp|#39);/g, (_, name: string) => ENTITIES[name])
-    .replace(/\s+/g, ' ')
-    .trim();
-}
 
 /** Values stay as written. togeojson would make 007 the number 7, and mix them with its styles. */
 export function attributesOfPlacemark(placemark: KmlElement): Attributes {
@@ -39,10 +20,17 @@ export function attributesOfPlacemark(placemark: KmlElement): Attributes {
   }
 
   set('name', placemark.textOf('name'));
-  set('description', plainTextOf(placemark.textOf('description')));
+  const html = placemark.child('description');
+  const description = html && readDescription(html);
+  set('description', description?.text ?? '');
   set('address', placemark.textOf('address'));
   set('timestamp', placemark.child('TimeStamp')?.textOf('when') ?? '');
   const extended = placemark.child('ExtendedData');
   if (extended) addData(extended);
+  // The table often repeats the extended data, rounded for show.
+  const given = new Set(extended ? entries.keys() : []);
+  for (const [name, value] of description?.fields ?? []) {
+    if (!given.has(name) && value !== '<Null>') set(name, value);
+  }
   return Object.fromEntries(entries);
 }

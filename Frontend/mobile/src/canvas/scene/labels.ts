@@ -5,10 +5,11 @@ import { formatFixed } from '@cad-gis-field/core/values';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { colors } from '@/theme';
 import { inkFor } from '@/theme/ink';
-import { toPixel, type View } from '../view';
+import { toPixel, type Pixel, type View } from '../view';
 import { labelAnchor } from './labelAnchor';
 import { CAP_HEIGHT, type Studio } from './studio';
 import type { LayerLook } from './tilePicture';
+import { WrittenTexts } from './writtenTexts';
 
 const CELL_PX = 8;
 const GAP_PX = 4;
@@ -24,19 +25,23 @@ function labelOf(tile: Tile, entity: number, label: LayerStyle['label']): string
   }
   const details = tile.detailsOf(entity);
   if (label === 'attribute') return details.attribute;
-  return label === 'code' ? details.code : details.pointId;
+  return label === 'code' ? details.code : (details.pointId ?? details.parcelNumber);
 }
 
 /** Writes upright labels, each only where no earlier one stands. */
 export class Labeller {
   private readonly taken = new Set<number>();
+  private readonly written: WrittenTexts;
 
   constructor(
     private readonly canvas: SkCanvas,
     private readonly studio: Studio,
     private readonly view: View,
     private readonly area: Bounds,
-  ) {}
+    tiles: Tile[],
+  ) {
+    this.written = new WrittenTexts(tiles, area, view.scale);
+  }
 
   labelTile(tile: Tile, layer: LayerLook): void {
     const { label = 'id', opacity } = layer.style;
@@ -46,10 +51,13 @@ export class Labeller {
     const pointsOnly = label === 'id' || label === 'code';
     tile.index.search(...this.area, (entity, ...bounds) => {
       const isMark = kinds[entity] === KIND.point || kinds[entity] === KIND.symbol;
-      if (kinds[entity] === KIND.text || (pointsOnly && !isMark)) return false;
-      const at = toPixel(view, ...(labelAnchor(tile, entity, bounds) as [number, number]));
+      const mayBeParcel = label === 'id' && kinds[entity] === KIND.polygon;
+      if (kinds[entity] === KIND.text || (pointsOnly && !isMark && !mayBeParcel)) return false;
+      const anchor = (): Pixel =>
+        toPixel(view, ...(labelAnchor(tile, entity, bounds) as [number, number]));
+      const markAt = isMark ? anchor() : undefined;
       const offset = isMark ? POINT_OFFSET_PX : 0;
-      if (this.taken.has(this.cellAt(at.x + offset, at.y - offset))) return false;
+      if (markAt && this.taken.has(this.cellAt(markAt.x + offset, markAt.y - offset))) return false;
 
       const whole = labelOf(tile, entity, label)?.trim();
       if (!whole) return false;
@@ -57,6 +65,8 @@ export class Labeller {
       const width = text.length * LETTER_PX;
       const extent = Math.max(bounds[2] - bounds[0], bounds[3] - bounds[1]) / view.scale;
       if (!isMark && width > extent) return false;
+      if (mayBeParcel && this.written.says(whole, bounds)) return false;
+      const at = markAt ?? anchor();
       const x = isMark ? at.x + offset : at.x - studio.font.getTextWidth(text) / 2;
       const y = isMark ? at.y - offset / 2 : at.y + CAP_HEIGHT / 2;
       if (!this.claim(x, y, width)) return false;

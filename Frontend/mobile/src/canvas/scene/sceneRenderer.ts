@@ -95,7 +95,7 @@ export class SceneRenderer {
         canvas.restore();
       }
       if (overview) return;
-      const labeller = new Labeller(canvas, this.studio, view, groundBounds(view, 40));
+      const labeller = new Labeller(canvas, this.studio, view, groundBounds(view, 40), tiles);
       for (const { tile, rank } of stack.reverse()) labeller.labelTile(tile, layers[rank]);
     });
     return { picture, view };

@@ -4,6 +4,7 @@ import { drawing } from './drawing';
 import { importing } from './import';
 import { layers } from './layers';
 import { map } from './map';
+import { parcelMaking } from './parcelMaking';
 import { points } from './points';
 import { position } from './position';
 import { projects } from './projects';
@@ -19,6 +20,7 @@ export const en = {
   import: importing,
   layers,
   map,
+  parcelMaking,
   points,
   position,
   projects,

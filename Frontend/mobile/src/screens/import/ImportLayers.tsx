@@ -2,10 +2,9 @@ import type { Layer } from '@cad-gis-field/core/model';
 import { layerJoined, type PreviewLayer } from '@cad-gis-field/formats/import';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Button, CountDisc, DetailSection, Icon, Text } from '@/components';
+import { Button, CountDisc, DetailSection } from '@/components';
+import { CheckRow } from '@/components/CheckRow';
 import { setImportOptions, useImportStore } from '@/store/importStore';
-import { colors } from '@/theme';
 import { PagedRows } from './PagedRows';
 import { countText } from './wording';
 
@@ -30,33 +29,21 @@ export function ImportLayers({ layers, projectLayers }: Props): ReactElement {
   function rowOf(layer: PreviewLayer): ReactElement {
     const { name } = layer;
     const taken = !leftOut.includes(name);
-    const note = noteOf(layer);
     return (
-      <Pressable
+      <CheckRow
         key={name}
-        role="checkbox"
-        aria-checked={taken}
-        aria-label={t('import.layers.row', { name, entities: countText([layer]) })}
+
+        checked={taken}
+        accessibilityLabel={t('import.layers.row', { name, entities: countText([layer]) })}
         onPress={() =>
           setImportOptions({
             leftOut: taken ? [...leftOut, name] : leftOut.filter((other) => other !== name),
           })
         }
-        className="min-h-14 flex-row items-center gap-3 border-t border-rule py-1 active:bg-rule"
-      >
-        <CountDisc count={layer.entities.length} />
-        <View className="flex-1">
-          <Text numberOfLines={2} className="font-semibold">
-            {name}
-          </Text>
-          {note && <Text className="text-sm text-ink-soft">{note}</Text>}
-        </View>
-        <Icon
-          name={taken ? 'checkbox' : 'square-outline'}
-          size={28}
-          color={taken ? colors.primary.DEFAULT : colors.outline}
-        />
-      </Pressable>
+        leading={<CountDisc count={layer.entities.length} />}
+        label={name}
+        detail={noteOf(layer)}
+      />
     );
   }
 

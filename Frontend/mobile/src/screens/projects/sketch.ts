@@ -4,15 +4,20 @@ import {
   flattenOutline,
   includeShape,
   outlinesOf,
+  type Bounds,
 } from '@cad-gis-field/core/geometry';
 import type { Coord, Shape } from '@cad-gis-field/core/model';
 
 const MARGIN = 6;
 
-/** Two SVG paths that fit the shapes, north up, into a square. */
-export function sketchOf(shapes: Shape[], size: number): { lines: string; dots: string } {
-  const bounds = emptyBounds();
-  for (const shape of shapes) includeShape(bounds, shape);
+/** Two SVG paths that fit the shapes, or a frame round some of them, north up into a square. */
+export function sketchOf(
+  shapes: Shape[],
+  size: number,
+  frame?: Bounds,
+): { lines: string; dots: string } {
+  const bounds = frame ?? emptyBounds();
+  if (!frame) for (const shape of shapes) includeShape(bounds, shape);
   const [centreE, centreN] = boundsCentre(bounds);
   const unitsPerDp =
     Math.max(bounds[2] - bounds[0], bounds[3] - bounds[1]) / (size - 2 * MARGIN) || 1;

@@ -1,4 +1,4 @@
-import { changeFeature, type Feature } from '@cad-gis-field/core/editing';
+import type { Feature } from '@cad-gis-field/core/editing';
 import type { Project } from '@cad-gis-field/core/model';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +6,18 @@ import { AttributesEditor, DetailSection, FormModal, useSavingForm } from '@/com
 import { commit } from '@/store/changes';
 import { pickLabel } from '@/store/drawing/selecting';
 import { pastLocks } from '@/store/layerActions';
-import { patchOf, propertiesSchema, typedProperties } from './propertiesForm';
+import { changeOf, propertiesSchema, typedProperties } from './propertiesForm';
 import { PropertiesGeometry } from './PropertiesGeometry';
+import { PropertiesParcel } from './PropertiesParcel';
 import { PropertiesStyle } from './PropertiesStyle';
 
-type Section = 'geometry' | 'style' | 'attributes';
+type Section = 'geometry' | 'parcel' | 'style' | 'attributes';
+
+const SECTION_OF_FIELD: Partial<Record<string, Section>> = {
+  attributes: 'attributes',
+  parcelNumber: 'parcel',
+  registeredArea: 'parcel',
+};
 
 interface Props {
   project: Project;
@@ -25,14 +32,14 @@ export function PropertiesSheet({ project, onClose, ...props }: Props): ReactEle
   const [typed] = useState(() => typedProperties(feature));
   const [open, setOpen] = useState<Section | undefined>('geometry');
   const { control, saving, formState } = useSavingForm(propertiesSchema, typed, async (values) => {
-    const change = changeFeature(feature, patchOf(feature, values));
+    const change = changeOf(feature, values, project.metresPerUnit);
     if (await pastLocks(() => commit(project.id, change))) onClose();
   });
 
   const { errors, submitCount } = formState;
   const refused = Object.keys(errors)[0];
   useEffect(() => {
-    if (refused) setOpen(refused === 'attributes' ? 'attributes' : 'geometry');
+    if (refused) setOpen(SECTION_OF_FIELD[refused] ?? 'geometry');
   }, [refused, submitCount]);
 
   const section = (name: Section): { open: boolean; onToggle: () => void } => ({
@@ -53,6 +60,15 @@ export function PropertiesSheet({ project, onClose, ...props }: Props): ReactEle
       >
         <PropertiesGeometry project={project} feature={feature} control={control} />
       </DetailSection>
+      {feature.entity.type === 'polygon' && (
+        <DetailSection
+          icon="map-outline"
+          title={t('parcelMaking.byHand.title')}
+          {...section('parcel')}
+        >
+          <PropertiesParcel project={project} control={control} />
+        </DetailSection>
+      )}
       <DetailSection
         icon="color-palette-outline"
         title={t('properties.style')}

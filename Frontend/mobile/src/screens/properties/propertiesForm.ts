@@ -1,4 +1,11 @@
-import type { Feature, FeaturePatch } from '@cad-gis-field/core/editing';
+import {
+  changeFeature,
+  setParcel,
+  unsetParcel,
+  type Edit,
+  type Feature,
+  type FeaturePatch,
+} from '@cad-gis-field/core/editing';
 import { mapVertices, verticesOf } from '@cad-gis-field/core/geometry';
 import { coordOf, entityStyleSchema, symbolIdSchema, type Shape } from '@cad-gis-field/core/model';
 import {
@@ -9,24 +16,35 @@ import {
 } from '@cad-gis-field/core/values';
 import { z } from 'zod';
 import { attributeRows, attributesField } from '@/components/forms/attributeRows';
+import { i18n } from '@/i18n';
 
 /** Longer outlines are edited on the drawing, a vertex at a time. */
 const MAX_FORM_VERTICES = 500;
 
-export const propertiesSchema = z.object({
-  pointId: z.string().trim(),
-  code: z.string().trim(),
-  description: z.string(),
-  vertices: z.array(z.object({ e: decimalField, n: decimalField, h: optionalDecimalField })),
-  /** A circle's radius, or a text's height. */
-  size: decimalField,
-  rotation: decimalField,
-  text: z.string(),
-  symbolId: symbolIdSchema.optional(),
-  layerId: z.string(),
-  style: entityStyleSchema,
-  attributes: attributesField,
-});
+export const propertiesSchema = z
+  .object({
+    pointId: z.string().trim(),
+    code: z.string().trim(),
+    description: z.string(),
+    vertices: z.array(z.object({ e: decimalField, n: decimalField, h: optionalDecimalField })),
+    /** A circle's radius, or a text's height. */
+    size: decimalField,
+    rotation: decimalField,
+    text: z.string(),
+    symbolId: symbolIdSchema.optional(),
+    layerId: z.string(),
+    style: entityStyleSchema,
+    attributes: attributesField,
+    parcelNumber: z.string().trim(),
+    /** In square project units. */
+    registeredArea: optionalDecimalField.refine((area) => area === undefined || area > 0, {
+      error: () => i18n.t('parcelMaking.byHand.areaNotPositive'),
+    }),
+  })
+  .refine(({ parcelNumber, registeredArea }) => parcelNumber || registeredArea === undefined, {
+    path: ['parcelNumber'],
+    error: () => i18n.t('parcelMaking.byHand.areaNeedsNumber'),
+  });
 export type TypedProperties = z.input<typeof propertiesSchema>;
 export type Properties = z.output<typeof propertiesSchema>;
 
@@ -42,7 +60,10 @@ function sizeOf(shape: Shape): number {
   return shape.type === 'text' ? shape.geometry.height : 0;
 }
 
-export function typedProperties({ entity, point }: Feature): TypedProperties {
+const registeredAreaOf = (parcel: Feature['parcel']): number | undefined =>
+  parcel?.registeredAreaM2 && parcel.registeredAreaM2 / parcel.metresPerUnit ** 2;
+
+export function typedProperties({ entity, point, parcel }: Feature): TypedProperties {
   const vertices = verticesOf(entity);
   return {
     pointId: point?.pointId ?? '',
@@ -60,6 +81,8 @@ export function typedProperties({ entity, point }: Feature): TypedProperties {
     layerId: entity.layerId,
     style: entity.style,
     attributes: attributeRows(entity.attributes),
+    parcelNumber: parcel?.parcelNumber ?? '',
+    registeredArea: shown(registeredAreaOf(parcel)),
   };
 }
 
@@ -76,8 +99,27 @@ function editedShape(stored: Shape, values: Properties): Shape {
   return { ...shape, text: values.text, geometry: { ...shape.geometry, height: size, rotation } };
 }
 
-export function patchOf({ entity }: Feature, values: Properties): FeaturePatch {
+function patchOf({ entity }: Feature, values: Properties): FeaturePatch {
   const { pointId, code, description, layerId, style, attributes } = values;
   const shape = editedShape(entity, values);
   return { shape, layerId, style, attributes, point: { pointId, code, description } };
+}
+
+/** A polygon is a parcel for as long as it has a number. */
+export function changeOf(feature: Feature, values: Properties, metresPerUnit: number): Edit[] {
+  const { entity, parcel } = feature;
+  const { parcelNumber, registeredArea } = values;
+  const stored = registeredAreaOf(parcel);
+  const registeredAreaM2 =
+    kept(registeredArea, stored) === stored
+      ? parcel?.registeredAreaM2
+      : registeredArea && registeredArea * metresPerUnit ** 2;
+  const facts = { parcelNumber, registeredAreaM2 };
+  const patch = patchOf(feature, values);
+  if (Boolean(parcel) === Boolean(parcelNumber))
+    return changeFeature(feature, { ...patch, parcel: facts });
+  const entityEdit = changeFeature({ entity }, patch).find((edit) => edit.table === 'entities');
+  return parcel
+    ? unsetParcel(feature, entityEdit)
+    : setParcel(feature, facts, metresPerUnit, entityEdit);
 }

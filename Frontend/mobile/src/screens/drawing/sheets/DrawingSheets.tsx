@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { Camera } from '@/canvas';
 import { ProjectDetailsSheet } from '@/components/projects/ProjectDetailsSheet';
 import { LayersSheet } from '@/screens/layers/LayersSheet';
+import { MakeParcelsSheet } from '@/screens/parcels/MakeParcelsSheet';
 import { PropertiesSheet } from '@/screens/properties/PropertiesSheet';
 import { chooseTool } from '@/store/drawing/drafting';
 import { inOrder, useDrawingStore } from '@/store/drawing/drawingStore';
@@ -16,7 +17,14 @@ import { TextSheet } from './TextSheet';
 import { ToolsSheet } from './ToolsSheet';
 
 export type SheetName =
-  'menu' | 'details' | 'layers' | 'tools' | 'snapping' | 'properties' | 'selectionLayer';
+  | 'menu'
+  | 'details'
+  | 'layers'
+  | 'tools'
+  | 'snapping'
+  | 'properties'
+  | 'selectionLayer'
+  | 'makeParcels';
 
 interface Props {
   project: Project;
@@ -48,6 +56,8 @@ export function DrawingSheets({ project, camera, sheet, onSheet }: Props): React
       ) : null;
     case 'selectionLayer':
       return <SelectionLayerSheet onClose={close} />;
+    case 'makeParcels':
+      return <MakeParcelsSheet onClose={close} />;
     case 'layers':
       return (
         <LayersSheet

@@ -5,7 +5,7 @@ import { ListRow, Sheet } from '@/components';
 
 interface Props {
   projectId: string;
-  onSheet: (sheet: 'layers' | 'snapping' | 'details' | undefined) => void;
+  onSheet: (sheet: 'layers' | 'snapping' | 'details' | 'makeParcels' | undefined) => void;
 }
 
 export function MenuSheet({ projectId, onSheet }: Props): ReactElement {
@@ -26,6 +26,11 @@ export function MenuSheet({ projectId, onSheet }: Props): ReactElement {
         icon="layers-outline"
         label={t('drawing.menu.layers')}
         onPress={() => onSheet('layers')}
+      />
+      <ListRow
+        icon="scan-outline"
+        label={t('parcelMaking.title')}
+        onPress={() => onSheet('makeParcels')}
       />
       <ListRow
         icon="magnet-outline"
