@@ -1,12 +1,15 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
+import { canvas, locateGround, takeTool } from './support/drawing';
 import { expect, test } from './support/fixtures';
 import {
   answerQuestions,
   chooseFile,
   finishImport,
   importButton,
+  importProject,
   startImport,
+  startMerge,
 } from './support/import';
 import { button } from './support/projects';
 
@@ -36,6 +39,16 @@ const SITE_PLAN = dxfOf(
 
 const layerChoice = (page: Page, name: string) => page.getByRole('checkbox', { name });
 
+/** On Drawing: exactly these layers, in this order. */
+async function expectLayers(page: Page, counts: Record<string, number>) {
+  const rows = Object.entries(counts).map(
+    ([name, count]) => new RegExp(`^${name}\\D*${count} entit`),
+  );
+  await button(page, /^Layers, drawing on/).click();
+  await expect(button(page, /^Draw on /)).toHaveText(rows);
+  await button(page, 'Close').click();
+}
+
 async function expectNoProjects(page: Page) {
   await page.reload();
   await expect(page.getByText('No projects yet')).toBeVisible();
@@ -52,8 +65,32 @@ test('acceptance check 4: a DXF of 3 layers gives 3 layers with the counts previ
   await answerQuestions(page, { epsg: 32633 });
   await finishImport(page);
 
+  await expectLayers(page, { BOUNDARY: 3, KERB: 2, TREES: 1 });
   await page.reload();
   await expect(page.getByText('EPSG:32633 · 6 entities')).toBeVisible();
+});
+
+test('a merge joins layers by name, shows the new data, and is undone in one step', async ({
+  page,
+}) => {
+  await importProject(page, SITE_PLAN, { epsg: 32633 });
+  await button(page, 'Zoom in').click();
+  await startMerge(page);
+  await chooseFile(page, dxfOf('far.dxf', [edge('Kerb', 9000), edge('FENCE', 9030)], METRES));
+  await expect(page.getByText('Joins the project’s layer')).toHaveCount(1);
+  await expect(importButton(page)).toBeDisabled();
+  await button(page, 'Confirm the coordinate system').click();
+  await finishImport(page);
+
+  await takeTool(page, 'Line');
+  const middle = (await locateGround(page))(E + 20, N + 9015);
+  const box = await canvas(page).boundingBox();
+  expect(Math.abs(middle.x - (box.x + box.width / 2))).toBeLessThan(50);
+  expect(Math.abs(middle.y - (box.y + box.height / 2))).toBeLessThan(50);
+
+  await expectLayers(page, { BOUNDARY: 3, KERB: 3, TREES: 1, FENCE: 1 });
+  await button(page, 'Undo').click();
+  await expectLayers(page, { BOUNDARY: 3, KERB: 2, TREES: 1 });
 });
 
 test('field check 26: the unit shows as a size, is asked for where unstated, and can be changed', async ({

@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { answerQuestions, finishImport, importButton, startImport } from './support/import';
-import { button, chooseCrs } from './support/projects';
+import { button, chooseCrs, field } from './support/projects';
+import { openTable, pointRow } from './support/table';
 
 const FILE_CRS = 'File’s coordinate system';
 const NORTH_FIRST = '1,5000000.500,500000.250,101.500,PEG\n2,5000020.500,500030.250,102.250,KERB\n';
@@ -96,7 +97,7 @@ test.describe('real files', () => {
 
   for (const [name, answers] of Object.entries(ANSWERS)) {
     test(name, async ({ page }) => {
-      const { bbox, rowCount, units } = files[`points/${name}`];
+      const { bbox, rowCount, units, first } = files[`points/${name}`];
       await startImport(page, join(folder, 'points', name));
       await answerQuestions(page, answers);
 
@@ -107,6 +108,13 @@ test.describe('real files', () => {
       if ('local' in answers) await button(page, 'Import anyway').click();
       const stored = `Imported ${rowCount.toLocaleString('en')} points`;
       await expect(page.getByText(stored, { exact: true })).toBeVisible();
+
+      await openTable(page);
+      await field(page, 'Search points').fill(first.id);
+      const values = [...(units === 'degrees' ? [] : [first.e, first.n]), first.h];
+      for (const value of values) {
+        await expect(pointRow(page, first.id).first()).toContainText(value?.toFixed(3) ?? '–');
+      }
     });
   }
 

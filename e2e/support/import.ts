@@ -34,6 +34,12 @@ export async function startImport(page: Page, file: TestFile) {
   await chooseFile(page, file);
 }
 
+/** From Drawing, opens the Import screen for that project. */
+export async function startMerge(page: Page) {
+  await button(page, 'Project menu').click();
+  await button(page, 'Import a file').click();
+}
+
 /** Gives these answers, then confirms whatever else the preview proposes. */
 export async function answerQuestions(page: Page, { epsg, axes, name }: ImportAnswers = {}) {
   await expect(importButton(page)).toBeVisible({ timeout: 120_000 });
@@ -64,7 +70,7 @@ export async function importFile(page: Page, file: TestFile, answers?: ImportAns
 
 /** Loads the app, makes a project from a file, and ends on its Drawing screen. */
 export async function importProject(page: Page, file: TestFile, answers?: ImportAnswers) {
-  await startImport(page, file);
-  await answerQuestions(page, answers);
-  await finishImport(page);
+  await page.goto('/');
+  await startProject(page, 'Import');
+  await importFile(page, file, answers);
 }

@@ -1,4 +1,5 @@
 import { createGrid } from '@cad-gis-field/core/crs';
+import { emptyBounds } from '@cad-gis-field/core/geometry';
 import { expect, test } from 'vitest';
 import { importEdits } from './importEdits';
 import { planImport } from './plan';
@@ -10,7 +11,7 @@ async function importInto(project, contents, reading, layers = []) {
   const { highestNumber } = preview;
   let id = 0;
   const destination = { projectId: 'p', layers, highestNumber, nextId: () => String(id++) };
-  const totals = { imported: 0, unconverted: 0 };
+  const totals = { imported: 0, unconverted: 0, extent: emptyBounds() };
   const records = { layers: [], entities: [], points: [] };
   for await (const batch of importEdits(
     plan.layers,
@@ -103,7 +104,8 @@ test('what cannot be stored or converted is counted, and the rest comes in', asy
   const contents = [dot, pointAt(15, 45), pointAt(15, 45), pointAt(15, 95)];
   const { totals, preview } = await importInto(UTM, contents, { epsg: 4326 });
   expect(preview.skipped).toEqual({ A: { 'invalid circle': 1 } });
-  expect(totals).toEqual({ imported: 2, unconverted: 1 });
+  expect(totals).toMatchObject({ imported: 2, unconverted: 1 });
+  expect(totals.extent.map(Math.round)).toEqual([500000, 4982950, 500000, 4982950]);
 });
 
 test('layers merge by name, and new ones go below with their own look', async () => {

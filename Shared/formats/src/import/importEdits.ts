@@ -1,6 +1,6 @@
 import type { Converter } from '@cad-gis-field/core/crs';
 import { addLayer, addPoint, addShape, editProblem, type Edit } from '@cad-gis-field/core/editing';
-import { shapeProblem } from '@cad-gis-field/core/geometry';
+import { includeShape, shapeProblem, type Bounds } from '@cad-gis-field/core/geometry';
 import type { Layer } from '@cad-gis-field/core/model';
 import type { Pace } from '../reader';
 import { convertShape } from './convertShape';
@@ -21,6 +21,8 @@ export interface ImportTotals {
   imported: number;
   /** Entities that have no place, or no valid shape, in the project's system. */
   unconverted: number;
+  /** Of what came in on layers that the file shows, in the project's system. */
+  extent: Bounds;
 }
 
 /** For formats without colours. All stand out on the light canvas. */
@@ -78,6 +80,7 @@ export async function* importEdits(
         continue;
       }
       totals.imported++;
+      if (layer.visible !== false) includeShape(totals.extent, shape);
       const { style, attributes, point } = entity;
       const placement = { id: nextId(), projectId, layerId, style, attributes };
       if (shape.type !== 'point') {

@@ -1,3 +1,4 @@
+import { isEmptyBounds } from '@cad-gis-field/core/geometry';
 import type { Project } from '@cad-gis-field/core/model';
 import { planImport, previewProblem, type Preview } from '@cad-gis-field/formats/import';
 import { useMemo, type ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Banner, Button, ErrorBanner, Screen, Text } from '@/components';
 import { projectNameField } from '@/components/projects/projectName';
+import type { Routes } from '@/navigation/routes';
 import { newId } from '@/store/changes';
 import { confirm } from '@/store/dialogStore';
 import { chooseImportFile, saveImport, useImportStore } from '@/store/importStore';
@@ -21,7 +23,7 @@ interface Props {
   preview: Preview;
   /** The project that the screen was opened from. */
   project?: Project;
-  onDone: (projectId: string) => void;
+  onDone: (drawing: Routes['Drawing']) => void;
 }
 
 export function ImportReview({ preview, project, onDone }: Props): ReactElement {
@@ -72,7 +74,11 @@ export function ImportReview({ preview, project, onDone }: Props): ReactElement 
     const unconverted = countText(layers, totals.unconverted);
     if (totals.unconverted === 0) showToast(t('import.done', { entities }), { tone: 'success' });
     else showToast(t('import.doneInPart', { entities, unconverted }), { tone: 'error' });
-    onDone(projectId);
+    // A project that was already open would return to its last view, perhaps far from the new data.
+    onDone({
+      projectId,
+      area: target && !isEmptyBounds(totals.extent) ? totals.extent : undefined,
+    });
   }
 
   const waitingFor = refusal ? undefined : nextStep();

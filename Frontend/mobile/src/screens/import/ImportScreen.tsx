@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '@/components';
-import type { ScreenProps } from '@/navigation/routes';
+import type { Routes, ScreenProps } from '@/navigation/routes';
 import { cancelImportStep, closeImport, useImportStore } from '@/store/importStore';
 import { useProjectStore } from '@/store/projectStore';
 import { ImportProgress } from './ImportProgress';
@@ -18,10 +18,10 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
   const step = useImportStore((state) => state.step);
   useEffect(() => closeImport, []);
 
-  function showDrawing(importedInto: string): void {
+  function showDrawing(params: Routes['Drawing']): void {
     if (!navigation.isFocused()) return;
     const [tabs] = navigation.getState().routes;
-    const drawing = { name: 'Drawing', params: { projectId: importedInto } } as const;
+    const drawing = { name: 'Drawing', params } as const;
     navigation.reset({ index: 1, routes: [{ name: 'Tabs', key: tabs.key }, drawing] });
   }
 

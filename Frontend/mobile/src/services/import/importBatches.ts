@@ -1,5 +1,6 @@
 import type { Converter } from '@cad-gis-field/core/crs';
 import { addProject, idSequence, updated, type Edit } from '@cad-gis-field/core/editing';
+import { emptyBounds } from '@cad-gis-field/core/geometry';
 import type { Grid } from '@cad-gis-field/core/model';
 import {
   importEdits,
@@ -41,7 +42,7 @@ export async function importBatches(
     ),
     nextId: idSequence(randomUuid()),
   };
-  const totals = { imported: 0, unconverted: 0 };
+  const totals = { imported: 0, unconverted: 0, extent: emptyBounds() };
 
   async function* batches(): AsyncGenerator<Edit[]> {
     if (!project) {
