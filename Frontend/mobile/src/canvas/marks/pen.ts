@@ -1,6 +1,6 @@
 import type { Outline } from '@cad-gis-field/core/geometry';
 import type { Coord } from '@cad-gis-field/core/model';
-import type { PathCommand, SkCanvas, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import { colors } from '@/theme';
 import type { SymbolDrawing } from '@/theme/symbols';
 import { OVERSCAN_PX } from '../scene/sceneRenderer';
@@ -31,16 +31,16 @@ export class Pen {
 
   outlines(outlines: Outline[], ...paints: SkPaint[]): void {
     const { canvas, view } = this;
-    const commands: PathCommand[] = [];
+    const path = this.studio.newPath();
     for (const { vertices, bulges = [], closed } of outlines) {
       if (vertices.length < 2) continue;
       const coords = vertices.flatMap(([e, n]) => [e, n]);
-      this.tracer.tracePath(commands, coords, bulges, 0, vertices.length, closed);
+      this.tracer.tracePath(path, coords, bulges, 0, vertices.length, closed);
     }
     canvas.save();
     canvas.translate(view.width / 2, view.height / 2);
     canvas.rotate((view.rotation * 180) / Math.PI, 0, 0);
-    this.studio.drawPath(canvas, commands, ...paints);
+    this.studio.drawPath(canvas, path, ...paints);
     canvas.restore();
   }
 
@@ -50,9 +50,9 @@ export class Pen {
     size: number,
     ...paints: SkPaint[]
   ): void {
-    const commands: PathCommand[] = [];
-    for (const pixel of at) if (pixel) traceSymbol(commands, symbol, pixel.x, pixel.y, size);
-    this.studio.drawPath(this.canvas, commands, ...paints);
+    const path = this.studio.newPath();
+    for (const pixel of at) if (pixel) traceSymbol(path, symbol, pixel.x, pixel.y, size);
+    this.studio.drawPath(this.canvas, path, ...paints);
   }
 
   disc(at: Pixel | undefined, radius: number, ...paints: SkPaint[]): void {

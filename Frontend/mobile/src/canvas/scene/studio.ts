@@ -4,11 +4,11 @@ import {
   PaintStyle,
   StrokeCap,
   StrokeJoin,
-  type PathCommand,
   type SkCanvas,
   type SkFont,
   type Skia,
   type SkPaint,
+  type SkPathBuilder,
   type SkPicture,
   type SkTypeface,
 } from '@shopify/react-native-skia';
@@ -55,12 +55,18 @@ export class Studio {
     });
   }
 
-  drawPath(canvas: SkCanvas, commands: PathCommand[], ...paints: SkPaint[]): void {
-    const path = commands.length > 0 ? this.skia.Path.MakeFromCmds(commands) : null;
-    if (!path) return;
-    path.setFillType(FillType.EvenOdd);
-    for (const paint of paints) canvas.drawPath(path, paint);
-    path.dispose();
+  /** For `drawPath`, which frees it. */
+  newPath(): SkPathBuilder {
+    return this.skia.PathBuilder.Make();
+  }
+
+  drawPath(canvas: SkCanvas, builder: SkPathBuilder, ...paints: SkPaint[]): void {
+    if (!builder.isEmpty()) {
+      const path = builder.setFillType(FillType.EvenOdd).detach();
+      for (const paint of paints) canvas.drawPath(path, paint);
+      path.dispose();
+    }
+    builder.dispose();
   }
 
   record([left, top, right, bottom]: PixelBox, draw: (canvas: SkCanvas) => void): SkPicture {

@@ -1,12 +1,8 @@
 import type { Bounds } from '@cad-gis-field/core/geometry';
+import { DEFAULT_LINE_WIDTH } from '@cad-gis-field/core/layers';
 import type { Layer } from '@cad-gis-field/core/model';
 import { KIND, type Tile, type TileStyle } from '@cad-gis-field/core/tiles';
-import {
-  PathVerb,
-  type PathCommand,
-  type SkCanvas,
-  type SkPicture,
-} from '@shopify/react-native-skia';
+import type { SkCanvas, SkPathBuilder, SkPicture } from '@shopify/react-native-skia';
 import { inkFor } from '@/theme/ink';
 import { DEFAULT_POINT_SYMBOL, SYMBOLS } from '@/theme/symbols';
 import { drawCadText, LEGIBLE_PX } from './cadText';
@@ -24,7 +20,6 @@ export interface TileFraming {
   overview: boolean;
 }
 
-const DEFAULT_LINE_WIDTH = 1.25;
 const FILL_OPACITY = 0.16;
 const POINT_PX = 5;
 const SYMBOL_PX = 9;
@@ -37,9 +32,9 @@ const SPECK_PX = 2;
 interface Batch {
   style: TileStyle;
   ink: string;
-  lines: PathCommand[];
-  symbols: PathCommand[];
-  dots: PathCommand[];
+  lines: SkPathBuilder;
+  symbols: SkPathBuilder;
+  dots: SkPathBuilder;
 }
 
 function drawBatch(
@@ -98,7 +93,7 @@ export function recordTile(
     };
 
     const addFill = (entity: number, batch: Batch): void => {
-      const rings: PathCommand[] = [];
+      const rings = studio.newPath();
       tracer.traceEntity(rings, tile, entity);
       studio.drawPath(canvas, rings, studio.fill(batch.ink, FILL_OPACITY * opacity));
     };
@@ -111,16 +106,16 @@ export function recordTile(
       const batch = (batches[styleIndexes[entity]] ??= {
         style,
         ink: inkFor(style.color ?? layer.color),
-        lines: [],
-        symbols: [],
-        dots: [],
+        lines: studio.newPath(),
+        symbols: studio.newPath(),
+        dots: studio.newPath(),
       });
       if (kind === KIND.point || kind === KIND.symbol || kind === KIND.text) {
         addMark(entity, batch);
       } else if (east - west < speckSize && north - south < speckSize && overview) {
         const [x, y] = [tracer.x(west), tracer.y(south)];
         if (!isNewSpeck(x, y)) return false;
-        batch.dots.push([PathVerb.Move, x, y], [PathVerb.Line, x + 1, y - 1]);
+        batch.dots.moveTo(x, y).lineTo(x + 1, y - 1);
       } else {
         const encloses = kind === KIND.polygon || kind === KIND.circle;
         if (!overview && encloses && (style.filled ?? layer.style.filled)) addFill(entity, batch);

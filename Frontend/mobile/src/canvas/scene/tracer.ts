@@ -1,11 +1,25 @@
 import { KIND, type Tile } from '@cad-gis-field/core/tiles';
-import { PathVerb, type PathCommand } from '@shopify/react-native-skia';
+import type { SkPathBuilder } from '@shopify/react-native-skia';
 import type { SymbolDrawing } from '@/theme/symbols';
 import { clipToBox, type PixelBox } from './clip';
 
 const MAX_SAG_PX = 0.15;
 
-/** Turns ground coordinates into Skia path commands, in north-up pixels from a local origin. */
+function addPolyline(
+  path: SkPathBuilder,
+  points: number[],
+  x: number,
+  y: number,
+  size: number,
+): void {
+  if (points.length === 0) return;
+  path.moveTo(x + points[0] * size, y + points[1] * size);
+  for (let i = 2; i < points.length; i += 2) {
+    path.lineTo(x + points[i] * size, y + points[i + 1] * size);
+  }
+}
+
+/** Turns ground coordinates into a Skia path, in north-up pixels from a local origin. */
 export class Tracer {
   private points: number[] = [];
   private leavesBox = false;
@@ -28,22 +42,22 @@ export class Tracer {
   }
 
   /** Adds the lines of a polyline, polygon, arc or circle. */
-  traceEntity(commands: PathCommand[], tile: Tile, entity: number): void {
+  traceEntity(path: SkPathBuilder, tile: Tile, entity: number): void {
     const { coords, bulges, sizes, firstPath, firstVertex, kinds } = tile.arrays;
     if (kinds[entity] === KIND.circle) {
       const [e, n] = tile.coordAt(tile.firstVertexOf(entity));
       const radius = sizes[entity];
-      return this.tracePath(commands, [e + radius, n, e - radius, n], [1, 1], 0, 2, true);
+      return this.tracePath(path, [e + radius, n, e - radius, n], [1, 1], 0, 2, true);
     }
     const closed = kinds[entity] === KIND.polygon;
-    for (let path = firstPath[entity]; path < firstPath[entity + 1]; path++) {
-      this.tracePath(commands, coords, bulges, firstVertex[path], firstVertex[path + 1], closed);
+    for (let part = firstPath[entity]; part < firstPath[entity + 1]; part++) {
+      this.tracePath(path, coords, bulges, firstVertex[part], firstVertex[part + 1], closed);
     }
   }
 
   /** Adds vertices `from` up to `to` of flat east, north pairs. */
   tracePath(
-    commands: PathCommand[],
+    path: SkPathBuilder,
     coords: ArrayLike<number>,
     bulges: ArrayLike<number>,
     from: number,
@@ -72,10 +86,7 @@ export class Tracer {
       keptX = x;
       keptY = y;
     }
-    const points = this.leavesBox ? clipToBox(this.points, this.box) : this.points;
-    for (let i = 0; i < points.length; i += 2) {
-      commands.push([i === 0 ? PathVerb.Move : PathVerb.Line, points[i], points[i + 1]]);
-    }
+    addPolyline(path, this.leavesBox ? clipToBox(this.points, this.box) : this.points, 0, 0, 1);
   }
 
   private add(x: number, y: number): void {
@@ -107,29 +118,12 @@ export class Tracer {
 }
 
 export function traceSymbol(
-  commands: PathCommand[],
+  path: SkPathBuilder,
   { rings, lines }: SymbolDrawing,
   x: number,
   y: number,
   size: number,
 ): void {
-  for (const ring of rings) {
-    const r = ring * size;
-    commands.push(
-      [PathVerb.Move, x + r, y],
-      [PathVerb.Conic, x + r, y + r, x, y + r, Math.SQRT1_2],
-      [PathVerb.Conic, x - r, y + r, x - r, y, Math.SQRT1_2],
-      [PathVerb.Conic, x - r, y - r, x, y - r, Math.SQRT1_2],
-      [PathVerb.Conic, x + r, y - r, x + r, y, Math.SQRT1_2],
-    );
-  }
-  for (const line of lines) {
-    for (let i = 0; i < line.length; i += 2) {
-      commands.push([
-        i ? PathVerb.Line : PathVerb.Move,
-        x + line[i] * size,
-        y + line[i + 1] * size,
-      ]);
-    }
-  }
+  for (const ring of rings) path.addCircle(x, y, ring * size);
+  for (const line of lines) addPolyline(path, line, x, y, size);
 }
