@@ -197,6 +197,13 @@ describe('deleting and merging', () => {
     expect(toast()).toBeUndefined();
   });
 
+  test('an added layer is undone and redone', async () => {
+    await createLayer('Kerbs', '#dc2626');
+    await undo();
+    await redo();
+    expect(layerNames()).toContain('Kerbs');
+  });
+
   test('one layer always remains', async () => {
     await openLayers({ A: {}, B: {} });
     const [, question] = await Promise.all([removeEmptyLayers(), answer('Remove')]);

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useTransferStore } from '@/store/layerTransfers';
 import { isLayerVisible, selectActiveLayer, useProjectStore } from '@/store/projectStore';
 import { colors, shadows } from '@/theme';
+import { classes } from '@/theme/classes';
 import { Icon } from '../Icon';
-import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { LayerSwatch } from './LayerSwatch';
+
+const OBSTACLE_ICONS = { hidden: 'eye-off', locked: 'lock-closed' } as const;
 
 /** Names the layer being drawn on, and whatever stands in the way of drawing. */
 export function ActiveLayerPill({ onPress }: { onPress: () => void }): ReactElement | null {
@@ -17,6 +19,11 @@ export function ActiveLayerPill({ onPress }: { onPress: () => void }): ReactElem
   const progress = useTransferStore((state) => state.progress);
   if (!layer) return null;
 
+  const obstacle = hidden ? 'hidden' : layer.locked ? 'locked' : undefined;
+  const note =
+    progress === undefined
+      ? obstacle && t(`layers.pill.${obstacle}`)
+      : t('layers.working', { percent: Math.round(progress * 100) });
   const name = [
     t('layers.pill.name', { layer: layer.name }),
     hidden && t('layers.states.hidden'),
@@ -28,22 +35,27 @@ export function ActiveLayerPill({ onPress }: { onPress: () => void }): ReactElem
       aria-label={name.filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={shadows.floating}
-      className="min-h-12 max-w-full shrink flex-row items-center gap-2 self-start rounded-lg bg-white px-3 active:bg-rule"
-    >
-      <Icon name="layers-outline" size={22} color={colors.primary.deep} />
-      <LayerSwatch color={layer.color} size={14} hollow={hidden} />
-      <Text figures={progress !== undefined} numberOfLines={1} className="shrink font-semibold">
-        {progress === undefined
-          ? layer.name
-          : t('layers.working', { percent: Math.round(progress * 100) })}
-      </Text>
-      {(hidden || layer.locked) && (
-        <Pill
-          tone="pending"
-          icon={hidden ? 'eye-off' : 'lock-closed'}
-          label={t(hidden ? 'layers.pill.hidden' : 'layers.pill.locked')}
-        />
+      className={classes(
+        'min-h-12 max-w-full shrink flex-row items-center gap-2 self-start rounded-lg px-3 active:bg-rule',
+        obstacle ? 'bg-match' : 'bg-white',
       )}
+    >
+      <Icon
+        name={obstacle ? OBSTACLE_ICONS[obstacle] : 'layers-outline'}
+        size={22}
+        color={obstacle ? colors.warning.deep : colors.primary.deep}
+      />
+      <LayerSwatch color={layer.color} size={14} hollow={hidden} />
+      <View className="shrink">
+        <Text numberOfLines={1} className="font-semibold">
+          {layer.name}
+        </Text>
+        {note && (
+          <Text figures numberOfLines={1} className="-mt-1 text-sm font-semibold text-warning-deep">
+            {note}
+          </Text>
+        )}
+      </View>
       <Icon name="chevron-down" size={18} color={colors.ink.soft} />
     </Pressable>
   );
