@@ -159,3 +159,52 @@ describe('inspect', () => {
     expect(run(['inspect', 'huge.csv']).lines[0]).toContain('larger than the limit of 100 MB');
   });
 });
+
+describe('inspect, on parcels', () => {
+  const lot = (ParselNo, Alan, east) => ({
+    type: 'Feature',
+    properties: { Ada: '104', ParselNo, Alan, Malik: 'Yılmaz' },
+    geometry: {
+      type: 'Polygon',
+      coordinates: [
+        [
+          [0, 0],
+          [east, 0],
+          [east, 25],
+          [0, 25],
+          [0, 0],
+        ].map(([e, n]) => [500000 + e, 4400000 + n]),
+      ],
+    },
+  });
+  const features = [lot('70', '2.992,00', 120), lot('7', '1.002', 40)];
+  const files = { 'ada.geojson': JSON.stringify({ type: 'FeatureCollection', features }) };
+  const report = (...options) => inspect(files, ...options).reports[0];
+
+  test('proposes the number, and gives both areas', () => {
+    expect(report('--full')).toMatchObject({
+      parcelFields: ['Ada', 'ParselNo'],
+      counts: { parcels: 2 },
+      parcels: [
+        { number: '104/70', areaM2: 3000, registeredAreaM2: 2992 },
+        { number: '104/7', areaM2: 1000, registeredAreaM2: 1002 },
+      ],
+    });
+  });
+
+  test('--parcel-field names one field, several or none', () => {
+    const numbers = (field) =>
+      report('--full', '--parcel-field', field).parcels.map(({ number }) => number);
+    expect(['ParselNo', 'ParselNo,Ada', ''].map(numbers)).toEqual([
+      ['70', '7'],
+      ['70/104', '7/104'],
+      [],
+    ]);
+    expect(report('--parcel-field', 'No').error).toContain('fields are: Ada, ParselNo');
+  });
+
+  test('--find ranks the numbers, and never matches an owner', () => {
+    expect(report('--find', '104-7').matches).toEqual(['104/7', '104/70']);
+    expect(report('--find', 'yilmaz').matches).toEqual([]);
+  });
+});

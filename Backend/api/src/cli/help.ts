@@ -16,4 +16,7 @@ Options of inspect, which answer the preview's questions:
                     such as id,n,e,h,code
   --angles FORM     decimal, or packed for DD.MMSS
   --encoding LABEL  Such as windows-1254
-  --full            Also print every text and point`;
+  --parcel-field F  The field that holds the parcel number, or several to join, such as
+                    Ada,ParselNo; "" for none
+  --find TEXT       Also print the parcel numbers that a search finds, best first
+  --full            Also print every text, point and parcel`;

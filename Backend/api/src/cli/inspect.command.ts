@@ -27,13 +27,13 @@ function reasonOf(error: unknown): string {
   return FILE_ERRORS.get(code) ?? `This file could not be read: ${message}`;
 }
 
-async function reportOn(path: string, { answers, full }: InspectOptions): Promise<object> {
+async function reportOn(path: string, options: InspectOptions): Promise<object> {
   let handle: FileHandle | undefined;
   let file: ImportFile | undefined;
   try {
     handle = await open(path);
     file = await importFileOf(path, handle);
-    return describePreview(await readImport(file, answers, async () => {}), answers, full);
+    return describePreview(await readImport(file, options.answers, async () => {}), options);
   } catch (error) {
     return { format: (file && (await formatOf(file))) ?? null, error: reasonOf(error) };
   } finally {

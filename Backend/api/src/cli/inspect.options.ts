@@ -31,18 +31,24 @@ export interface InspectOptions {
   files: string[];
   answers: ImportAnswers;
   full: boolean;
+  parcelField?: string;
+  find?: string;
 }
 
 export function parseInspectOptions(args: string[]): InspectOptions {
-  const answerOptions = Object.keys(answersSchema.shape).map((name) => [name, { type: 'string' }]);
+  const textOptions = [...Object.keys(answersSchema.shape), 'parcel-field', 'find'].map((name) => [
+    name,
+    { type: 'string' },
+  ]);
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: { ...Object.fromEntries(answerOptions), full: { type: 'boolean' } },
+    options: { ...Object.fromEntries(textOptions), full: { type: 'boolean' } },
   });
   if (positionals.length === 0) throw new CommandError('Name at least one file to inspect.');
   const { data: answers, error } = answersSchema.safeParse(values);
   if (error)
     throw new CommandError(`--${String(error.issues[0].path[0])} ${error.issues[0].message}.`);
-  return { files: positionals, answers, full: 'full' in values };
+  const { 'parcel-field': parcelField, find } = values as Partial<Record<string, string>>;
+  return { files: positionals, answers, full: 'full' in values, parcelField, find };
 }

@@ -124,6 +124,7 @@ const inDegrees = ({ epsg }: ImportAnswers): boolean => findCrs(epsg ?? 0)?.kind
 /** Confirming what was already read needs no second reading. */
 function changesReading(preview: Preview, given: ImportAnswers, patch: ImportAnswers): boolean {
   return (Object.keys(patch) as (keyof ImportAnswers)[]).some((key) => {
+    if (key === 'parcels') return false;
     // A system matters to a reader only for how finely it flattens a drawing's curves.
     if (key === 'epsg') return preview.format === 'dxf' && inDegrees(given) !== inDegrees(patch);
     return key === 'signs' || String(questionOf(preview, key)?.value) !== String(patch[key]);

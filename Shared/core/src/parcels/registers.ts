@@ -106,14 +106,20 @@ export function parcelNumberOf(attributes: Attributes, fields: string[]): string
   return number || undefined;
 }
 
+export const statedAreaOf = (attributes: Attributes, { area }: ParcelFields): string =>
+  area === undefined ? '' : valueOf(attributes, area);
+
 /** Undefined for a polygon without a number, which is no parcel. */
 export function parcelFactsOf(
   attributes: Attributes,
-  { number, area, areaUnit }: ParcelFields,
+  fields: ParcelFields,
   decimalMark: DecimalMark | undefined,
 ): ParcelFacts | undefined {
-  const parcelNumber = parcelNumberOf(attributes, number);
+  const parcelNumber = parcelNumberOf(attributes, fields.number);
   if (parcelNumber === undefined) return undefined;
-  const stated = area === undefined ? '' : valueOf(attributes, area);
-  return { parcelNumber, registeredAreaM2: readRegisteredArea(stated, areaUnit, decimalMark) };
+  const stated = statedAreaOf(attributes, fields);
+  return {
+    parcelNumber,
+    registeredAreaM2: readRegisteredArea(stated, fields.areaUnit, decimalMark),
+  };
 }

@@ -1,9 +1,17 @@
 import type { Converter } from '@cad-gis-field/core/crs';
-import { addLayer, addPoint, addShape, editProblem, type Edit } from '@cad-gis-field/core/editing';
+import {
+  addLayer,
+  addParcel,
+  addPoint,
+  addShape,
+  editProblem,
+  type Edit,
+} from '@cad-gis-field/core/editing';
 import { includeShape, shapeProblem, type Bounds } from '@cad-gis-field/core/geometry';
 import type { Layer } from '@cad-gis-field/core/model';
 import type { Pace } from '../reader';
 import { convertShape } from './convertShape';
+import { parcelOf, type ParcelPlan } from './parcels';
 import { importProblem, unlessRefused } from './problems';
 import { entitySlices } from './slices';
 import type { PreviewLayer } from './summary';
@@ -15,6 +23,8 @@ export interface Destination {
   /** Points without an ID are numbered on from this. */
   highestNumber: number;
   nextId: () => string;
+  /** How polygons become parcels, and the length of the project's unit. */
+  parcels?: ParcelPlan & { metresPerUnit: number };
 }
 
 export interface ImportTotals {
@@ -65,7 +75,7 @@ export async function* importEdits(
   totals: ImportTotals,
   pace: Pace,
 ): AsyncGenerator<Edit[]> {
-  const { projectId, nextId } = destination;
+  const { projectId, nextId, parcels } = destination;
   const placed = placeLayers(layers, destination);
   yield placed.edits;
 
@@ -84,7 +94,10 @@ export async function* importEdits(
       const { style, attributes, point } = entity;
       const placement = { id: nextId(), projectId, layerId, style, attributes };
       if (shape.type !== 'point') {
-        edits.push(addShape(placement, shape));
+        const added = addShape(placement, shape);
+        const facts = parcelOf(entity, parcels);
+        edits.push(added);
+        if (facts && parcels) edits.push(addParcel(added.after, facts, parcels.metresPerUnit));
         continue;
       }
       edits.push(

@@ -11,6 +11,7 @@ import { distanceBetween } from '@cad-gis-field/core/geometry';
 import type { Coord, Grid, Units } from '@cad-gis-field/core/model';
 import { Problem } from '@cad-gis-field/core/problems';
 import type { Question } from '../reader';
+import { planParcels, type ParcelPlan } from './parcels';
 import { checkPlacement, locate, siteOf, type Interpretation, type Placement } from './placement';
 import { unlessRefused } from './problems';
 import type { ImportAnswers } from './readImport';
@@ -27,12 +28,13 @@ export interface ImportChoices {
   projectUnits?: Units;
 }
 
-export type Topic = 'crs' | Question['topic'];
+export type Topic = 'crs' | Question['topic'] | 'parcels';
 
 export interface ImportPlan {
   layers: PreviewLayer[];
   /** What the user must still confirm. */
   asks: Topic[];
+  parcels?: ParcelPlan;
   /** The file's system as stated, answered or proposed. */
   crs?: CrsEntry;
   /** The coordinates are taken as longitude and latitude. */
@@ -101,9 +103,11 @@ export function planImport(preview: Preview, choices: ImportChoices): ImportPlan
   for (const { topic, settled } of preview.questions) {
     if (!settled && answers[topic] === undefined) asks.add(topic);
   }
+  const parcels = planParcels(preview.format, layers, answers.parcels);
+  if (parcels?.fields.number.length && !answers.parcels) asks.add('parcels');
   const geographic = crs?.kind === 'geographic';
   let metresPerUnit = fileUnit(preview, answers, crs);
-  if (!epsg || !crs) return { layers, asks: [...asks], geographic, metresPerUnit };
+  if (!epsg || !crs) return { layers, asks: [...asks], parcels, geographic, metresPerUnit };
 
   const gridOf = (code?: number) => (code ? createGrid(code, projectUnits) : undefined);
   const chosenGrid =
@@ -118,7 +122,15 @@ export function planImport(preview: Preview, choices: ImportChoices): ImportPlan
     metresPerUnit = chosenGrid.metresPerUnit;
     asks.add('units');
   }
-  const plan = { layers, asks: [...asks], crs, geographic, metresPerUnit, grid: chosenGrid };
+  const plan = {
+    layers,
+    asks: [...asks],
+    parcels,
+    crs,
+    geographic,
+    metresPerUnit,
+    grid: chosenGrid,
+  };
   if (layers.length === 0) return plan;
 
   const site = siteOf(layers);

@@ -1,4 +1,5 @@
 import type { ImportFormat } from '@cad-gis-field/core/model';
+import type { ParcelFields } from '@cad-gis-field/core/parcels';
 import type { Problem } from '@cad-gis-field/core/problems';
 import { limitProblem, LIMITS } from '../reader';
 import type { Answers, ByteSource, Pace } from '../reader';
@@ -14,6 +15,7 @@ export interface ImportFile extends ByteSource {
 
 export interface ImportAnswers extends Answers {
   signs?: AxisSigns;
+  parcels?: ParcelFields;
 }
 
 const READING_SHARE = 0.9;

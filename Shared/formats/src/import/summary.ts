@@ -11,6 +11,7 @@ import {
 import { addToTally, emptyTally } from '../reader';
 import type { Pace, ReadEntity, Reading, ReadLayer, Tally } from '../reader';
 import { reorient, type Orientation } from './orientation';
+import { addSamples, type FieldSamples } from './parcels';
 import { entitySlices } from './slices';
 
 /** A layer as it would be imported: named, east first, and holding only shapes that can be stored. */
@@ -18,6 +19,7 @@ export interface PreviewLayer extends ReadLayer {
   /** Without text, dimensions and leaders, so it may be empty. */
   bounds: Bounds;
   pointCount: number;
+  polygonFields: FieldSamples;
   /** False where every height is 0 or absent, which is how flat drawings are saved. */
   hasHeights: boolean;
 }
@@ -49,6 +51,7 @@ function add(layer: PreviewLayer, entity: ReadEntity): void {
   layer.entities.push(entity);
   if (entity.type !== 'text' && !entity.annotation) includeShape(layer.bounds, entity);
   if (entity.type === 'point') layer.pointCount++;
+  if (entity.type === 'polygon') addSamples(layer.polygonFields, entity.attributes);
   layer.hasHeights ||= verticesOf(entity).some((vertex) => vertex[2]);
 }
 
@@ -72,6 +75,7 @@ export async function summarise(
       entities: [],
       bounds: emptyBounds(),
       pointCount: 0,
+      polygonFields: new Map(),
       hasHeights: false,
     };
     for (const entity of slice) {

@@ -51,6 +51,27 @@ describe('structure', () => {
 });
 
 describe('placemarks', () => {
+  const ROWS = `<tr><td>Ada</td><td><b>104</b></td></tr><TR bgcolor="#eee"><th>Malik:</th><td>G&#252;l &amp; Oğlu</td></TR>`;
+  it.each([
+    ['escaped', `<![CDATA[Surveyed <table>${ROWS}</table>]]>`],
+    ['as elements', `Surveyed <table>${ROWS}</table>`],
+    [
+      'nested under a title, with a script',
+      `<![CDATA[<html><head><title>x</title></head><body>Surveyed<table><tr><td>Gül &amp; Oğlu</td></tr><tr><td>
+      <table>${ROWS}<tr><td>Note</td><td>&lt;Null&gt;</td></tr></table></td></tr></table><script>go()</script></body>]]>`,
+    ],
+    [
+      'in columns',
+      '<![CDATA[Surveyed<table><tr><th>Ada<th>Malik<tr><td>104<td>G&uuml;l & Oğlu</table>]]>',
+    ],
+  ])(
+    "reads a description's table as attributes, and leaves none of it behind: %s",
+    async (_, html) => {
+      const { attributes } = await readOne(`<description>${html}</description>${point()}`);
+      expect(attributes).toEqual({ description: 'Surveyed', Ada: '104', Malik: 'Gül & Oğlu' });
+    },
+  );
+
   it('keeps extended data as written, and a description as plain text', async () => {
     const entity =
       await readOne(`<name>P1</name><description><![CDATA[<b>Iron</b> pin &amp; cap]]></description>

@@ -77,6 +77,7 @@ export const importing = {
     angles: 'angle format',
     columns: 'columns',
     encoding: 'text encoding',
+    parcels: 'parcel numbers',
   },
   crs: {
     label: 'File’s coordinate system',

@@ -57,9 +57,7 @@ export const parcelMaking = {
     areaNotPositive: 'An area must be greater than 0.',
   },
   question: {
-    title: 'Parcels',
     why: 'The polygons look like parcels. Are these their numbers?',
-    numberFields: 'Parcel number',
     joinHint: 'Tick several fields to join them, in the order you tick them.',
     none: 'Not parcels',
     choose: 'Choose fields',

@@ -7,6 +7,7 @@ import { QuestionColumns } from './QuestionColumns';
 import { QuestionCrs } from './QuestionCrs';
 import { QuestionEncoding } from './QuestionEncoding';
 import { QuestionAngles, QuestionAxes, QuestionUnits } from './QuestionNumbers';
+import { QuestionParcels } from './QuestionParcels';
 import type { QuestionProps } from './QuestionRow';
 
 const QUESTIONS: Record<Topic, ComponentType<QuestionProps>> = {
@@ -16,6 +17,7 @@ const QUESTIONS: Record<Topic, ComponentType<QuestionProps>> = {
   units: QuestionUnits,
   columns: QuestionColumns,
   encoding: QuestionEncoding,
+  parcels: QuestionParcels,
 };
 
 /** What the file leaves open comes first. What it settles can still be changed, folded away. */
@@ -23,12 +25,13 @@ export function ImportQuestions(props: QuestionProps): ReactElement {
   const { t } = useTranslation();
   const { preview, plan } = props;
   const [moreOpen, setMoreOpen] = useState(false);
-  // An answered question stays where it was. Columns and a drawing's unit are always worth a look.
-  const [raised, setRaised] = useState<Topic[]>(['columns']);
+  // An answered question stays where it was. Columns, parcels and a drawing's unit are always worth a look.
+  const [raised, setRaised] = useState<Topic[]>(['columns', 'parcels']);
   if (plan.asks.some((topic) => !raised.includes(topic))) setRaised([...raised, ...plan.asks]);
 
   const topics = (Object.keys(QUESTIONS) as Topic[]).filter((topic) => {
     if (topic === 'crs' || plan.asks.includes(topic)) return true;
+    if (topic === 'parcels') return plan.parcels !== undefined;
     return topic === 'units' ? !plan.geographic : questionOf(preview, topic);
   });
   const isProminent = (topic: Topic): boolean =>

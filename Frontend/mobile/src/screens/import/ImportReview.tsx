@@ -67,6 +67,7 @@ export function ImportReview({ preview, project, onDone }: Props): ReactElement 
       grid,
       layers,
       converter,
+      parcels: plan.parcels,
       highestNumber,
     });
     if (!totals) return;

@@ -6,6 +6,7 @@ import {
   importEdits,
   plainNumberOf,
   type ImportTotals,
+  type ParcelPlan,
   type PreviewLayer,
 } from '@cad-gis-field/formats/import';
 import type { Pace } from '@cad-gis-field/formats/reader';
@@ -19,6 +20,7 @@ export interface ImportOrder {
   grid: Grid;
   layers: PreviewLayer[];
   converter: Converter;
+  parcels?: ParcelPlan;
   /** The highest plain number among the file's point IDs. */
   highestNumber: number;
 }
@@ -26,7 +28,7 @@ export interface ImportOrder {
 /** One import as a single change. `totals` is complete once the batches have been taken. */
 export async function importBatches(
   database: Database,
-  { projectId, name, grid, layers, converter, highestNumber }: ImportOrder,
+  { projectId, name, grid, layers, converter, parcels, highestNumber }: ImportOrder,
   pace: Pace,
 ): Promise<{ batches: AsyncIterable<Edit[]>; totals: ImportTotals }> {
   // The database cannot be read while the change is being stored.
@@ -41,6 +43,7 @@ export async function importBatches(
       highestNumber,
     ),
     nextId: idSequence(randomUuid()),
+    parcels: parcels && { ...parcels, metresPerUnit: grid.metresPerUnit },
   };
   const totals = { imported: 0, unconverted: 0, extent: emptyBounds() };
 
