@@ -61,6 +61,7 @@ test('style and visibility show on the canvas, and are kept after a restart', as
   await restart(page);
   await expect(layerPill(page)).toHaveAccessibleName('Layers, drawing on Trees, hidden');
   await switchLayer(page, 'Show', 'Buildings');
+  await expect.poll(() => pixelsOf(page, MAGENTA)).toBeGreaterThan(1000);
   await openLayers(page);
   await openLayer(page, 'Buildings');
   await expect(radio(page, 'Magenta')).toBeChecked();

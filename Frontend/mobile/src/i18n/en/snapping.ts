@@ -14,7 +14,7 @@ export const snapping = {
   },
   short: {
     endpoint: 'End',
-    intersection: 'Inters.',
+    intersection: 'Int.',
     midpoint: 'Mid',
     nearest: 'Near',
     grid: 'Grid',

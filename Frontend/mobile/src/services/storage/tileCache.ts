@@ -5,6 +5,7 @@ import {
   type Bounds,
 } from '@cad-gis-field/core/geometry';
 import { BoundsMap, Tile } from '@cad-gis-field/core/tiles';
+import { blobs } from './blobs';
 import type { Database } from './database';
 import {
   countUnpackedEntities,
@@ -24,7 +25,7 @@ interface Entry {
 type LayerFilter = (layerId: string) => boolean;
 
 const TILES_PER_TRANSACTION = 12;
-const TILES_PER_READ = 64;
+const TILES_PER_READ = 32;
 /** Beyond this, tiles out of view are dropped from memory. */
 const MEMORY_BYTES = 96 * 1024 * 1024;
 
@@ -119,11 +120,13 @@ export class TileCache {
 
   private read(ids: number[]): Promise<void> {
     return this.database.read(async (sql) => {
-      const rows = await sql.getAllAsync<{ id: number; geometry: Uint8Array; details: string }>(
-        'SELECT id, geometry, details FROM tile_contents WHERE id IN (SELECT value FROM json_each(?))',
+      const rows = await sql.getAllAsync<{ id: number; blob: unknown; details: string }>(
+        `SELECT id, ${blobs.column('geometry')} AS blob, details FROM tile_contents
+         WHERE id IN (SELECT value FROM json_each(?))`,
         [JSON.stringify(ids.filter((id) => !this.entries.get(id)?.tile))],
       );
-      for (const { id, geometry, details } of rows) {
+      for (const { id, blob, details } of rows) {
+        const geometry = blobs.bytesOf(blob);
         const entry = this.entries.get(id);
         if (entry)
           entry.tile = new Tile(entry.layerId, { geometry, details, bounds: entry.bounds });
