@@ -58,16 +58,22 @@ export const expectPlace = (page: Page, e: number, n: number) =>
 export async function locateGround(page: Page) {
   const box = await canvas(page).boundingBox();
   const pixels = [100, 300].map((down) => ({ x: box.x + 6, y: box.y + down }));
+  const idle = await placeShown(page);
   const places = [];
   for (const { x, y } of pixels) {
-    const before = await placeShown(page);
+    // Twice the same, and new: a busy page answers late.
     await expect(async () => {
-      await page.mouse.move(x, y + 1);
-      await page.mouse.move(x, y);
-      expect(await placeShown(page)).not.toEqual(before);
+      const readings = [];
+      for (const from of [y + 9, y - 9]) {
+        await page.mouse.move(x, from);
+        await page.mouse.move(x, y);
+        await page.waitForTimeout(150);
+        readings.push(await placeShown(page));
+      }
+      expect(readings[0]).toEqual(readings[1]);
+      expect([[0, 0], idle, ...places]).not.toContainEqual(readings[0]);
+      places.push(readings[0]);
     }).toPass();
-    await page.waitForTimeout(300);
-    places.push(await placeShown(page));
   }
   await page.mouse.move(box.x + 6, box.y - 10);
   const [downE, downN] = [0, 1].map((axis) => (places[1][axis] - places[0][axis]) / 200);

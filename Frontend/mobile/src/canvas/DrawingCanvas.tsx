@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Canvas, createPicture, Skia, useTypeface } from '@shopify/react-native-skia';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { makeMutable } from 'react-native-reanimated';
 import type { Camera } from './camera';
@@ -52,7 +52,7 @@ export function DrawingCanvas({
   useEffect(() => {
     if (!typeface || !focused) return;
     const started = new ScenePainter(
-      new Studio(Skia, typeface),
+      new Studio(Skia, typeface, PixelRatio.get()),
       camera,
       frames.scene,
       frames.marks,

@@ -20,6 +20,8 @@ export interface CanvasTouch {
 const HOLD_MS = 300;
 /** A gloved tap rolls a little. */
 const SLOP_PX = 12;
+/** Where a held finger means nothing, the drawing can be nudged. */
+const FINE_SLOP_PX = 3;
 /** A pinch turns the map only beyond this, so that zooming leaves north alone. */
 const TURN_THRESHOLD = 0.2;
 
@@ -29,6 +31,7 @@ export function canvasGesture(
   aims: boolean,
 ): ComposedGesture {
   const fingersShared = makeMutable(false);
+  const panning = makeMutable(false);
   const holding = makeMutable(false);
   const turning = makeMutable(false);
 
@@ -48,7 +51,7 @@ export function canvasGesture(
   };
 
   const pan = Gesture.Pan()
-    .minDistance(SLOP_PX)
+    .minDistance(aims ? SLOP_PX : FINE_SLOP_PX)
     .averageTouches(true)
     .onTouchesDown(({ numberOfTouches }) => {
       fingersShared.set(numberOfTouches > 1);
@@ -57,10 +60,14 @@ export function canvasGesture(
         send('cancel', 0, 0);
       }
     })
+    .onStart(() => panning.set(!holding.get()))
     .onChange(({ changeX, changeY }) => {
-      if (!holding.get()) move(panned(live.get(), changeX, changeY));
+      if (panning.get()) move(panned(live.get(), changeX, changeY));
     })
-    .onEnd(settle);
+    .onEnd(() => {
+      if (panning.get()) settle();
+      panning.set(false);
+    });
 
   const pinch = Gesture.Pinch()
     .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
@@ -87,7 +94,7 @@ export function canvasGesture(
     .enabled(aims)
     .activateAfterLongPress(HOLD_MS)
     .onStart(({ x, y }) => {
-      if (fingersShared.get()) return;
+      if (fingersShared.get() || panning.get()) return;
       holding.set(true);
       send('hold', x, y);
     })

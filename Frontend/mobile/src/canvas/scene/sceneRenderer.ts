@@ -81,7 +81,9 @@ export class SceneRenderer {
       const pause = breathe?.();
       if (pause) await pause;
     }
-    this.forgetAllBut(new Set(tiles));
+    // A hidden layer keeps its pictures, so that showing it again is instant.
+    const inView = new Set(tiles);
+    this.forget((tile) => !inView.has(tile) && ranks.has(tile.layerId));
 
     const [width, height] = [view.width + 2 * OVERSCAN_PX, view.height + 2 * OVERSCAN_PX];
     const [x, y] = [-OVERSCAN_PX, -OVERSCAN_PX];
@@ -102,7 +104,7 @@ export class SceneRenderer {
   }
 
   dispose(): void {
-    this.forgetAllBut(new Set());
+    this.forget(() => true);
   }
 
   private pictureOf(tile: Tile, layer: LayerLook, framing: TileFraming): Recorded {
@@ -115,9 +117,9 @@ export class SceneRenderer {
     return fresh;
   }
 
-  private forgetAllBut(kept: Set<Tile>): void {
+  private forget(unwanted: (tile: Tile) => boolean): void {
     for (const [tile, { picture }] of this.recorded) {
-      if (kept.has(tile)) continue;
+      if (!unwanted(tile)) continue;
       picture.dispose();
       this.recorded.delete(tile);
     }

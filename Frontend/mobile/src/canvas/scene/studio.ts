@@ -18,6 +18,9 @@ export const FONT_SIZE = 12;
 /** Of Inter's capitals, at `FONT_SIZE`. */
 export const CAP_HEIGHT = 0.727 * FONT_SIZE;
 
+/** On a screen this dense a thin line shows no steps, and smoothing it would double its cost. */
+const SHARP_PIXEL_RATIO = 3;
+
 const DASHES: Record<Exclude<LineType, 'solid'>, number[]> = {
   dashed: [7, 6],
   dotted: [0.5, 4],
@@ -32,6 +35,7 @@ export class Studio {
   constructor(
     readonly skia: typeof Skia,
     typeface: SkTypeface,
+    private readonly pixelRatio: number,
   ) {
     this.font = skia.Font(typeface, FONT_SIZE);
     this.font.setSubpixel(true);
@@ -47,6 +51,7 @@ export class Studio {
     return this.paint(`${color} ${opacity} ${width} ${lineType}`, color, opacity, (paint) => {
       paint.setStyle(PaintStyle.Stroke);
       paint.setStrokeWidth(width);
+      paint.setAntiAlias(width === 0 || width >= 2 || this.pixelRatio < SHARP_PIXEL_RATIO);
       if (width >= 2 || lineType !== 'solid') paint.setStrokeCap(StrokeCap.Round);
       paint.setStrokeJoin(width >= 2 ? StrokeJoin.Round : StrokeJoin.Bevel);
       if (lineType === 'solid') return;

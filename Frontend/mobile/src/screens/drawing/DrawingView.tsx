@@ -39,7 +39,7 @@ export function DrawingView({ camera, onLayers }: Props): ReactElement {
 
   const crosshair = focused && personal.crosshair && wantsVertex(state);
   return (
-    <DrawingCanvas camera={camera} marks={marks} onTouch={onCanvasTouch} aims>
+    <DrawingCanvas camera={camera} marks={marks} onTouch={onCanvasTouch} aims={!crosshair}>
       {/* The loupe may need the top of the canvas. */}
       <View
         pointerEvents="box-none"

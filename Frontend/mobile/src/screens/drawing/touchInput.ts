@@ -3,7 +3,7 @@ import type { Coord } from '@cad-gis-field/core/model';
 import { toGround, toPixel, type CanvasTouch, type View } from '@/canvas';
 import { aimAt, stopAiming } from '@/store/drawing/aiming';
 import { chooseHandle, handleNear } from '@/store/drawing/cornerEdits';
-import { inOrder, useDrawingStore } from '@/store/drawing/drawingStore';
+import { inOrder, useDrawingStore, type DrawingState } from '@/store/drawing/drawingStore';
 import { selectAt, selectInBox } from '@/store/drawing/selecting';
 import { enterTappedVertex, wantsVertex } from '@/store/drawing/vertexInput';
 import { useProjectStore } from '@/store/projectStore';
@@ -22,7 +22,8 @@ export function boxCorners(view: View, from: Coord, to: Coord): Coord[] {
   return [from, toGround(view, b.x, a.y), to, toGround(view, a.x, b.y)];
 }
 
-const usesCrosshair = (): boolean => useProjectStore.getState().personal.crosshair;
+const aimsByFinger = (state: DrawingState): boolean =>
+  wantsVertex(state) && !useProjectStore.getState().personal.crosshair;
 
 async function tap({ at, view }: CanvasTouch): Promise<void> {
   const state = getState();
@@ -40,7 +41,7 @@ async function tap({ at, view }: CanvasTouch): Promise<void> {
     if (!operation.handle) return;
   }
   if (!wantsVertex(state)) return selectAt(at, view.scale);
-  if (!usesCrosshair()) await enterTappedVertex(at, view.scale);
+  if (aimsByFinger(state)) await enterTappedVertex(at, view.scale);
 }
 
 function hold(touch: CanvasTouch): void {
@@ -49,7 +50,7 @@ function hold(touch: CanvasTouch): void {
   if (state.operation?.kind === 'vertices') {
     const handle = handleNear(touch.at, touch.view.scale);
     if (handle) chooseHandle(handle);
-    if (handle) grabbedAt = touch.at;
+    grabbedAt = handle && touch.at;
   } else if (!wantsVertex(state) && !(state.operation?.kind === 'box' && state.operation.corner)) {
     setState({ operation: { kind: 'box', corner: touch.at } });
     grabbedAt = touch.at;
@@ -60,8 +61,7 @@ function hold(touch: CanvasTouch): void {
 function follow({ phase, at, view }: CanvasTouch): void {
   const state = getState();
   if (state.operation?.kind === 'box') return setState({ aim: { at } });
-  if (!wantsVertex(state) || (usesCrosshair() && !grabbedAt)) return;
-  aimAt(at, view.scale, phase === 'hover' ? undefined : at);
+  if (aimsByFinger(state)) aimAt(at, view.scale, phase === 'hover' ? undefined : at);
 }
 
 async function release(touch: CanvasTouch, from: Coord | undefined): Promise<void> {
@@ -72,8 +72,7 @@ async function release(touch: CanvasTouch, from: Coord | undefined): Promise<voi
     if (still) setState({ operation: undefined, aim: undefined });
     return tap(touch);
   }
-  const places = wantsVertex(state) && !still && (from || !usesCrosshair());
-  return places ? enterTappedVertex(at, view.scale) : stopAiming();
+  return aimsByFinger(state) && !still ? enterTappedVertex(at, view.scale) : stopAiming();
 }
 
 /** Gives a touch on the canvas to whatever the dock is asking for. */
@@ -94,6 +93,6 @@ export function onCanvasTouch(touch: CanvasTouch): void {
     case 'cancel':
       if (grabbedAt && getState().operation?.kind === 'box') setState({ operation: undefined });
       grabbedAt = undefined;
-      if (!usesCrosshair()) stopAiming();
+      stopAiming();
   }
 }

@@ -1,12 +1,11 @@
-import { SYMBOL_IDS, type Layer } from '@cad-gis-field/core/model';
+import type { Layer } from '@cad-gis-field/core/model';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ErrorBanner, Field, Segmented } from '@/components';
 import { StrokeChoices } from '@/components/layers/StrokeChoices';
-import { TileChoice } from '@/components/layers/TileChoice';
-import { SymbolGlyph } from '@/components/SymbolGlyph';
+import { SymbolChoice } from '@/components/layers/SymbolChoice';
 import { localDatabase } from '@/services/storage';
 import { readAttributeNames } from '@/services/storage/layerContents';
 import { restyleLayer } from '@/store/layerEdits';
@@ -46,14 +45,9 @@ export function LayerPoints({ layer: { id, style, color } }: { layer: Layer }): 
   const hint = names?.length === 0 ? t('layers.style.noAttributes') : undefined;
   return (
     <>
-      <TileChoice
+      <SymbolChoice
         label={t('layers.style.symbol')}
-        columns={5}
-        options={SYMBOL_IDS.map((symbolId) => ({
-          value: symbolId,
-          label: t(`drawing.symbols.${symbolId}`),
-          picture: <SymbolGlyph symbolId={symbolId} size={28} color={inkFor(color)} />,
-        }))}
+        color={inkFor(color)}
         value={style.pointSymbol ?? DEFAULT_POINT_SYMBOL}
         onChange={(pointSymbol) => restyleLayer(id, { pointSymbol })}
       />

@@ -1,0 +1,80 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
+import { localDatabase, readFeatures, readPoints } from '@/services/storage';
+import { inOrder } from '@/store/drawing/drawingStore';
+import { useProjectStore } from '@/store/projectStore';
+import { press, type } from '@/testing/actions';
+import { storeProject } from '@/testing/projects';
+import { renderScreen } from '@/testing/renderScreen';
+import { onCanvasTouch } from './touchInput';
+
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => undefined) }));
+
+const VIEW = { e: 100, n: 100, scale: 0.1, rotation: 0, width: 390, height: 500 };
+const touch = (phase, ...at) =>
+  act(async () => {
+    onCanvasTouch({ phase, at, view: VIEW });
+    await inOrder(() => undefined);
+  });
+const draft = () => useProjectStore.getState().personal.draft;
+
+async function openDrawing(focused = false) {
+  const points = [
+    { pointId: 'P7', at: [100.123456789, 100, 52.3] },
+    { pointId: 'P8', at: [110, 100] },
+  ];
+  const stored = await storeProject({ points });
+  const focusId = focused ? stored.ids[0] : undefined;
+  renderScreen('Drawing', { projectId: stored.projectId, focusId });
+  await screen.findByRole('heading', { name: 'Lot A' });
+  await waitFor(() => expect(useProjectStore.getState().tileRevision).toBeGreaterThan(0));
+  return stored;
+}
+
+test('a typed point is stored with the next ID', async () => {
+  const { projectId } = await openDrawing();
+  await press('Point');
+  await type('Easting', '-0,35');
+  await type('Northing', '20');
+  await press('Add typed coordinate');
+  await screen.findByText(/^Point P9 stored/);
+  expect((await readPoints(localDatabase, projectId))[2]).toMatchObject({ e: -0.35, n: 20 });
+});
+
+test('a held finger ticks once for each new target, and its release takes the stored coordinate', async () => {
+  await openDrawing();
+  await press('Line');
+  await touch('tap', 80, 80);
+  selectionAsync.mockClear();
+  await touch('hold', 105, 105);
+  for (const e of [110.5, 110.2, 105, 100.9, 100.5]) await touch('drag', e, 100);
+  expect(draft().vertices).toHaveLength(1);
+  await touch('release', 100.5, 100);
+  expect(selectionAsync).toHaveBeenCalledTimes(2);
+  expect(draft().vertices[1]).toEqual([100.123456789, 100, 52.3]);
+});
+
+test('Properties saves what was changed and keeps the digits that were not', async () => {
+  const { ids } = await openDrawing(true);
+  await press('Edit properties');
+  await type('Northing', '101,5');
+  await type('Height', '');
+  await press('Save');
+  await waitFor(async () => {
+    const [{ entity, point }] = await readFeatures(localDatabase, [ids[0]]);
+    expect(entity.geometry.position).toEqual([100.123456789, 101.5]);
+    expect(point.h).toBeUndefined();
+  });
+});
+
+test('every sheet opens', async () => {
+  await openDrawing();
+  await press('More tools');
+  await press(/^Circle/);
+  await screen.findByText("Tap or type the circle's centre.");
+  await press('Snapping');
+  await press(/^Grid spacing/);
+  await type('Spacing', '0');
+  await press('Save');
+  expect(await screen.findByText('The spacing must be at least 0.001.')).toBeTruthy();
+});
