@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DrawingScreen } from '@/screens/drawing/DrawingScreen';
 import { ImportScreen } from '@/screens/import/ImportScreen';
+import { ParcelSearchScreen } from '@/screens/parcels/ParcelSearchScreen';
 import { CoordinateTableScreen } from '@/screens/points/CoordinateTableScreen';
 import { NewProjectScreen } from '@/screens/projects/NewProjectScreen';
 import { StakeoutScreen } from '@/screens/stakeout/StakeoutScreen';
@@ -41,6 +42,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
           component={DrawingScreen}
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="ParcelSearch" component={ParcelSearchScreen} />
         <Stack.Screen name="CoordinateTable" component={CoordinateTableScreen} />
         <Stack.Screen name="Stakeout" component={StakeoutScreen} />
       </Stack.Navigator>

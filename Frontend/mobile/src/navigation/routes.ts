@@ -15,6 +15,8 @@ export type Routes = {
   Import: { projectId?: string };
   /** `focusId` is an entity to zoom to and select; `area` is ground to show. */
   Drawing: { projectId: string; focusId?: string; area?: Bounds };
+  /** `view` is the ground that the drawing shows, for the "In view" filter. */
+  ParcelSearch: { projectId: string; view?: Bounds };
   CoordinateTable: { projectId: string };
   /** `pointIds` are record ids, in the order to stake them. */
   Stakeout: { projectId: string; targetId?: string; pointIds?: string[] };

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { drawingChoiceFields } from './drawing/drawingChoices';
 import { layerChoiceFields } from './layerChoices';
+import { parcelChoiceFields } from './parcels/parcelChoices';
 
 /** What a device remembers about a project for itself. Each field is stored on its own. */
-export const personalStateSchema = z.object({ ...layerChoiceFields, ...drawingChoiceFields });
+export const personalStateSchema = z.object({
+  ...layerChoiceFields,
+  ...drawingChoiceFields,
+  ...parcelChoiceFields,
+});
 export type PersonalState = z.infer<typeof personalStateSchema>;

@@ -28,7 +28,7 @@ function slotsMeeting(block: Block, { inNumber, inText }: Condition, among?: Slo
     const needle = inNumber[i];
     if (!mayHold(keys, needle)) continue;
     if (!among) forEachHolding(keys, needle.text, (slot) => addSlot(slots, slot));
-    else {
+    else if (keys.text.includes(needle.text)) {
       forEachSlot(among, (slot) => {
         const key = keys.text.slice(keys.starts[slot], keys.starts[slot + 1] + 1);
         if (key.includes(needle.text)) addSlot(slots, slot);

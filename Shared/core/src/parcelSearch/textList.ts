@@ -68,9 +68,9 @@ export interface Needle {
 export function needleOf(text: string): Needle {
   const grams: number[] = [];
   forEachGram(text, (gram) => grams.push(gram));
-  // Its longest runs tell most, and from its fourth character on they hold the shorter ones.
-  const longest = grams.length > 3 ? grams.filter((_, at) => at > 0 && at % 3 === 0) : grams;
-  return { text, grams: longest };
+  // Runs of four tell most, so they are tried first.
+  const isLongest = (_: number, at: number): boolean => at > 0 && at % 3 === 0;
+  return { text, grams: [...grams.filter(isLongest), ...grams.slice(-2)] };
 }
 
 export function mayHold({ grams: held }: ScreenedList, { grams }: Needle): boolean {

@@ -1,6 +1,7 @@
+import type { Corner } from '@cad-gis-field/core/boundary';
 import { unitName } from '@cad-gis-field/core/crs';
 import type { Grid, PointRecord, StakeoutResult } from '@cad-gis-field/core/model';
-import { formatExact, formatFixed } from '@cad-gis-field/core/values';
+import { formatBearing, formatExact, formatFixed } from '@cad-gis-field/core/values';
 import Papa from 'papaparse';
 import { sameSize } from '../import/units';
 import { DRAWING_UNITS, type Pace } from '../reader';
@@ -64,6 +65,37 @@ export function pointsCsv(
       ['Height', (point) => exactOrBlank(point.h)],
       ['Code', (point) => point.code],
       ['Description', (point) => point.description],
+      ...gridColumns(grid),
+    ],
+    pace,
+  );
+}
+
+export interface NamedCorner extends Corner {
+  /** Of the survey point that stands on it, if any does. */
+  pointId?: string;
+}
+
+/** A row for each corner, with the side that leaves it. */
+export function cornersCsv(
+  parcelNumber: string,
+  corners: NamedCorner[],
+  grid: Grid,
+  pace: Pace,
+): Promise<string> {
+  return writeCsv<NamedCorner>(
+    corners,
+    [
+      ['Corner', ({ number }) => String(number)],
+      ['Easting', ({ at }) => formatExact(at[0])],
+      ['Northing', ({ at }) => formatExact(at[1])],
+      ['Height', ({ at }) => exactOrBlank(at[2])],
+      ['Marked by', ({ pointId = '' }) => pointId],
+      ['To corner', ({ side }) => String(side.to)],
+      ['Length', ({ side }) => formatFixed(side.length)],
+      ['Bearing', ({ side }) => formatBearing(side.bearing ?? 0, 4).slice(0, -1)],
+      ['Radius', ({ side }) => (side.radius === undefined ? '' : formatFixed(side.radius))],
+      ['Parcel', () => parcelNumber],
       ...gridColumns(grid),
     ],
     pace,

@@ -1,3 +1,3 @@
 export { type CoordinateForm, hasOwnAxes } from './axes';
-export { pointsCsv, stakeoutCsv, type StakedPoint } from './csv';
-export { pointsPage, type PageWording } from './page';
+export { cornersCsv, pointsCsv, stakeoutCsv, type NamedCorner, type StakedPoint } from './csv';
+export { cornersPage, pointsPage, type PageWording } from './page';

@@ -1,18 +1,23 @@
 import type { PointRecord } from '@cad-gis-field/core/model';
 import { defineProblems } from '@cad-gis-field/core/problems';
-import { formatFixed } from '@cad-gis-field/core/values';
+import { formatBearing, formatFixed } from '@cad-gis-field/core/values';
+import type { NamedCorner } from './csv';
 
 /** About 110 pages. A phone lays the whole document out in memory before it prints. */
 const PDF_POINT_LIMIT = 5000;
 
 const problem = defineProblems('pointExport', {
   tooLong: 'A PDF holds at most {{limit}} points. Filter the table, or export it as CSV.',
+  tooManyCorners: 'A PDF holds at most {{limit}} corners. Export them as CSV.',
 });
 
-export interface PageWording {
+interface Heading {
   title: string;
   /** Lines under the title, which name the coordinate system and unit. */
   notes: string[];
+}
+
+export interface PageWording extends Heading {
   headings: Record<'pointId' | 'code' | 'e' | 'n' | 'h' | 'description', string>;
 }
 
@@ -34,31 +39,68 @@ const escapeHtml = (text: string): string =>
 const element = (tag: string, text: string, attributes = ''): string =>
   `<${tag}${attributes}>${escapeHtml(text)}</${tag}>`;
 
-function row(tag: 'th' | 'td', cells: PageWording['headings']): string {
-  const words = (text: string): string => element(tag, text);
-  const figures = [cells.e, cells.n, cells.h].map((text) => element(tag, text, ' class="figure"'));
-  return `<tr>${words(cells.pointId)}${words(cells.code)}${figures.join('')}${words(cells.description)}</tr>`;
-}
+type Column<Row> = [heading: string, cell: (row: Row) => string, figures?: 'figures'];
 
-/** The coordinate table as an HTML page, to be printed to PDF. */
-export function pointsPage(points: PointRecord[], { title, notes, headings }: PageWording): string {
-  if (points.length > PDF_POINT_LIMIT) throw problem('tooLong', { limit: PDF_POINT_LIMIT });
-  const rows = points.map((point) =>
-    row('td', {
-      ...point,
-      e: formatFixed(point.e),
-      n: formatFixed(point.n),
-      h: point.h === undefined ? '' : formatFixed(point.h),
-    }),
-  );
+function tablePage<Row>(rows: Row[], columns: Column<Row>[], { title, notes }: Heading): string {
+  const line = (tag: 'th' | 'td', textOf: (column: Column<Row>) => string): string => {
+    const cells = columns.map((column) =>
+      element(tag, textOf(column), column[2] ? ' class="figure"' : ''),
+    );
+    return `<tr>${cells.join('')}</tr>`;
+  };
   return [
     '<!DOCTYPE html><html><head><meta charset="utf-8">',
     element('title', title),
     `<style>${STYLE}</style></head><body>`,
     element('h1', title),
     ...notes.map((note) => element('p', note)),
-    `<table><thead>${row('th', headings)}</thead><tbody>`,
-    ...rows,
+    `<table><thead>${line('th', ([heading]) => heading)}</thead><tbody>`,
+    ...rows.map((row) => line('td', ([, cell]) => cell(row))),
     '</tbody></table></body></html>',
   ].join('\n');
+}
+
+const fixedOrBlank = (value: number | undefined): string =>
+  value === undefined ? '' : formatFixed(value);
+
+/** The coordinate table as an HTML page, to be printed to PDF. */
+export function pointsPage(points: PointRecord[], wording: PageWording): string {
+  if (points.length > PDF_POINT_LIMIT) throw problem('tooLong', { limit: PDF_POINT_LIMIT });
+  const { headings } = wording;
+  return tablePage<PointRecord>(
+    points,
+    [
+      [headings.pointId, (point) => point.pointId],
+      [headings.code, (point) => point.code],
+      [headings.e, (point) => formatFixed(point.e), 'figures'],
+      [headings.n, (point) => formatFixed(point.n), 'figures'],
+      [headings.h, (point) => fixedOrBlank(point.h), 'figures'],
+      [headings.description, (point) => point.description],
+    ],
+    wording,
+  );
+}
+
+export interface CornersWording extends Heading {
+  headings: Record<'corner' | 'point' | 'e' | 'n' | 'to' | 'length' | 'bearing' | 'radius', string>;
+}
+
+/** A parcel's corners and sides as an HTML page. */
+export function cornersPage(corners: NamedCorner[], wording: CornersWording): string {
+  if (corners.length > PDF_POINT_LIMIT) throw problem('tooManyCorners', { limit: PDF_POINT_LIMIT });
+  const { headings } = wording;
+  return tablePage<NamedCorner>(
+    corners,
+    [
+      [headings.corner, ({ number }) => String(number)],
+      [headings.point, ({ pointId = '' }) => pointId],
+      [headings.e, ({ at }) => formatFixed(at[0]), 'figures'],
+      [headings.n, ({ at }) => formatFixed(at[1]), 'figures'],
+      [headings.to, ({ side }) => String(side.to), 'figures'],
+      [headings.length, ({ side }) => formatFixed(side.length), 'figures'],
+      [headings.bearing, ({ side }) => formatBearing(side.bearing ?? 0, 4), 'figures'],
+      [headings.radius, ({ side }) => fixedOrBlank(side.radius), 'figures'],
+    ],
+    wording,
+  );
 }

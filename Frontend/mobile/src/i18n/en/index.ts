@@ -5,6 +5,7 @@ import { importing } from './import';
 import { layers } from './layers';
 import { map } from './map';
 import { parcelMaking } from './parcelMaking';
+import { parcelPanel, parcels } from './parcels';
 import { points } from './points';
 import { position } from './position';
 import { projects } from './projects';
@@ -21,6 +22,8 @@ export const en = {
   layers,
   map,
   parcelMaking,
+  parcelPanel,
+  parcels,
   points,
   position,
   projects,

@@ -1,0 +1,68 @@
+import { changeFeature, type Feature } from '@cad-gis-field/core/editing';
+import type { Project } from '@cad-gis-field/core/model';
+import { publicFields } from '@cad-gis-field/core/parcelSearch';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { z } from 'zod';
+import {
+  attributeRows,
+  AttributesEditor,
+  attributesField,
+  Button,
+  DetailRow,
+  FormModal,
+  useSavingForm,
+} from '@/components';
+import { commit } from '@/store/changes';
+import { pastLocks } from '@/store/layerActions';
+import { panelTitle } from './areaFigures';
+
+const schema = z.object({ attributes: attributesField });
+
+function AttributesSheet(props: { feature: Feature; onClose: () => void }): ReactElement {
+  const { feature, onClose } = props;
+  const { projectId, attributes } = feature.entity;
+  const typed = { attributes: attributeRows(attributes) };
+  const { control, saving } = useSavingForm(schema, typed, async (patch) => {
+    if (await pastLocks(() => commit(projectId, changeFeature(feature, patch)))) onClose();
+  });
+  return (
+    <FormModal title={panelTitle(feature)} onClose={onClose} {...saving}>
+      <AttributesEditor control={control} />
+    </FormModal>
+  );
+}
+
+/** Private values show only in the editor, since a client may be looking on. */
+export function ParcelAttributes(props: { project: Project; feature: Feature }): ReactElement {
+  const { project, feature } = props;
+  const { t } = useTranslation();
+  // The edit is made against what the form was filled from, so a change meanwhile is refused.
+  const [edited, setEdited] = useState<Feature>();
+  const { attributes } = feature.entity;
+  const shown = new Map(publicFields(attributes, project.privateFields));
+  const rows = Object.entries(attributes).filter(
+    ([, value]) => value.trim() !== '' && value !== feature.parcel?.parcelNumber,
+  );
+  return (
+    <>
+      <ScrollView contentContainerClassName="gap-1.5 px-4 py-2.5">
+        {rows.map(([name]) => (
+          <DetailRow
+            key={name}
+            label={name}
+            value={shown.get(name) ?? t('parcelPanel.privateValue')}
+          />
+        ))}
+        <Button
+          variant="quiet"
+          icon="create-outline"
+          label={t('parcelPanel.edit')}
+          onPress={() => setEdited(feature)}
+        />
+      </ScrollView>
+      {edited && <AttributesSheet feature={edited} onClose={() => setEdited(undefined)} />}
+    </>
+  );
+}

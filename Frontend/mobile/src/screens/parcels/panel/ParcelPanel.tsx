@@ -1,0 +1,125 @@
+import type { Feature } from '@cad-gis-field/core/editing';
+import type { Project } from '@cad-gis-field/core/model';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, IconButton, Segmented, Text } from '@/components';
+import { inOrder } from '@/store/drawing/drawingStore';
+import { cornerRound } from '@/store/parcels/cornerStaking';
+import { closePanel, useParcelPanelStore } from '@/store/parcels/parcelPanelStore';
+import { showProblem } from '@/store/toastStore';
+import { areaFigures, panelTitle, perimeterFigure } from './areaFigures';
+import { exportCorners } from './exportCorners';
+import { ParcelAttributes } from './ParcelAttributes';
+import { ParcelCorners } from './ParcelCorners';
+import { ParcelNeighbours } from './ParcelNeighbours';
+
+const TABS = { attributes: ParcelAttributes, corners: ParcelCorners, neighbours: ParcelNeighbours };
+type Tab = keyof typeof TABS;
+
+/** On a shorter screen the details start folded, or they would leave no drawing. */
+const TALL_SCREEN = 700;
+
+interface Props {
+  project: Project;
+  feature: Feature;
+}
+
+/** Takes the dock's place, so that the polygon stays in view above it. */
+export function ParcelPanel({ project, feature }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { height } = useWindowDimensions();
+  const picked = useParcelPanelStore((state) => state.corner);
+  const firstTab = feature.parcel ? 'attributes' : 'corners';
+  const [tab, setTab] = useState<Tab | undefined>(height < TALL_SCREEN ? undefined : firstTab);
+  const [busy, setBusy] = useState(false);
+  const figures = useMemo(() => areaFigures(feature, project), [feature, project]);
+  const Details = tab && TABS[tab];
+
+  async function stake(): Promise<void> {
+    setBusy(true);
+    await inOrder(async () => {
+      const pointIds = await cornerRound(project, feature, picked);
+      if (!pointIds || !navigation.isFocused()) return;
+      navigation.navigate('Stakeout', { projectId: project.id, targetId: pointIds[0], pointIds });
+    });
+    setBusy(false);
+  }
+
+  return (
+    <>
+      <View className="bg-primary-deep pb-2 pl-4 pr-1">
+        <View className="flex-row items-center">
+          <View className="flex-1 py-1">
+            <Text
+              role="heading"
+              numberOfLines={2}
+              className="text-lg font-bold leading-6 text-white"
+            >
+              {panelTitle(feature)}
+            </Text>
+            <Text figures className="text-[13px] leading-4 text-primary-tint">
+              {t('parcelPanel.figure', { ...perimeterFigure(feature, project) })}
+            </Text>
+          </View>
+          <IconButton
+            variant="header"
+            icon={tab ? 'chevron-down' : 'chevron-up'}
+            label={t(tab ? 'parcelPanel.collapse' : 'parcelPanel.expand')}
+            onPress={() => setTab(tab ? undefined : firstTab)}
+          />
+          <IconButton
+            variant="header"
+            icon="close"
+            label={t('parcelPanel.close')}
+            onPress={closePanel}
+          />
+        </View>
+        <View className="flex-row flex-wrap justify-between gap-x-3 pr-3 pt-1">
+          {figures.map(({ label, value }) => (
+            <View key={label} accessible>
+              <Text className="text-xs text-primary-tint">{label}</Text>
+              <Text figures className="font-bold leading-5 text-white">
+                {value}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </View>
+      <View className="px-4 pt-2">
+        <Segmented
+          label={t('parcelPanel.tabs.label')}
+          options={(Object.keys(TABS) as Tab[]).map((value) => ({
+            value,
+            label: t(`parcelPanel.tabs.${value}`),
+          }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {Details && (
+        <View className="border-b border-rule" style={{ height: Math.min(height / 5, 260) }}>
+          <Details key={feature.entity.id} project={project} feature={feature} />
+        </View>
+      )}
+      <View className="flex-row items-center gap-2 px-4 py-2">
+        <IconButton
+          className="h-14 w-14"
+          variant="tinted"
+          icon="share-outline"
+          label={t('parcelPanel.export.title')}
+          onPress={() => exportCorners(project, feature).catch(showProblem)}
+        />
+        <Button
+          className="min-h-14 flex-1"
+          icon="flag"
+          label={picked ? t('parcelPanel.stakeFrom', { number: picked }) : t('parcelPanel.stake')}
+          busy={busy}
+          onPress={stake}
+        />
+      </View>
+    </>
+  );
+}

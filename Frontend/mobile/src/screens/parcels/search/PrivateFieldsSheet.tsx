@@ -1,0 +1,46 @@
+import { updated } from '@cad-gis-field/core/editing';
+import type { Project } from '@cad-gis-field/core/model';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Chip, FormModal, Text } from '@/components';
+import { applyChange } from '@/store/changes';
+
+interface Props {
+  project: Project;
+  /** Those that are searched now. */
+  fields: string[];
+  onClose: () => void;
+}
+
+export function PrivateFieldsSheet({ project, fields, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [marked, setMarked] = useState(project.privateFields ?? []);
+  const [offered] = useState([...marked, ...fields]);
+  const [error, setError] = useState<unknown>();
+  const toggle = (field: string): void =>
+    setMarked(marked.includes(field) ? marked.filter((one) => one !== field) : [...marked, field]);
+
+  function save(): void {
+    const change = [updated('projects', project, { privateFields: marked })];
+    applyChange(project.id, change).then(onClose, setError);
+  }
+
+  return (
+    <FormModal title={t('parcels.privacy.title')} error={error} onSubmit={save} onClose={onClose}>
+      <Text>{t(offered.length > 0 ? 'parcels.privacy.message' : 'parcels.privacy.none')}</Text>
+      <View className="flex-row flex-wrap gap-x-2">
+        {offered.map((field) => (
+          <Chip
+            key={field}
+            icon={marked.includes(field) ? 'lock-closed' : 'lock-open-outline'}
+            label={field}
+            selected={marked.includes(field)}
+            onPress={() => toggle(field)}
+          />
+        ))}
+      </View>
+      <Banner tone="info" message={t('parcels.privacy.automatic')} />
+    </FormModal>
+  );
+}

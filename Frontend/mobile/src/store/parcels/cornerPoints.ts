@@ -1,0 +1,62 @@
+import { cornersOf, pointsAt, type Corner } from '@cad-gis-field/core/boundary';
+import { addPoint, pointIdAfter, type Change, type Feature } from '@cad-gis-field/core/editing';
+import { shapeBounds } from '@cad-gis-field/core/geometry';
+import type { Project } from '@cad-gis-field/core/model';
+import { i18n } from '@/i18n';
+import { localDatabase, readFeatures, readNextPoint } from '@/services/storage';
+import { colors } from '@/theme';
+import { commit, layerForPurpose, newId } from '../changes';
+import { refreshTiles } from '../projectStore';
+import { grown, tilesOver } from './parcelPlaces';
+
+/** A point list rounds to the millimetre. A point further off must not be staked for the corner. */
+const SAME_POINT_M = 0.001;
+
+export interface MarkedCorner extends Corner {
+  /** The record id and the ID of the design point that stands on the corner. */
+  recordId?: string;
+  pointId?: string;
+}
+
+export async function readCorners(project: Project, { entity }: Feature): Promise<MarkedCorner[]> {
+  if (entity.type !== 'polygon') return [];
+  const radius = SAME_POINT_M / project.metresPerUnit;
+  const tiles = await tilesOver(grown(shapeBounds(entity), radius));
+  const corners = cornersOf(entity);
+  const candidates = corners.map(({ at }) => pointsAt(tiles, at, radius));
+  const features = await readFeatures(localDatabase, candidates.flat());
+  const pointIds = new Map(features.map(({ entity, point }) => [entity.id, point?.pointId]));
+  return corners.map((corner, index) => {
+    const [recordId] = candidates[index];
+    return { ...corner, recordId, pointId: pointIds.get(recordId) };
+  });
+}
+
+/**
+ * The record ids of a point on each corner, by corner number less one. Missing points are made,
+ * in one step of Undo and on a layer of their own, so the polygon's layer may be locked.
+ */
+export async function ensureCornerPoints(project: Project, feature: Feature): Promise<string[]> {
+  // Points are found through the tiles, which may still be being packed after an import.
+  await refreshTiles();
+  const corners = await readCorners(project, feature);
+  const projectId = project.id;
+  const { layerId, edits } = await layerForPurpose(projectId, 'corner-points', {
+    name: i18n.t('parcelPanel.cornerLayer'),
+    color: colors.target,
+  });
+  let { pointId } = await readNextPoint(localDatabase, projectId);
+  const parcel = feature.parcel?.parcelNumber ?? '';
+  const points: Change = [];
+  const ids = corners.map(({ recordId, at, number }) => {
+    if (recordId) return recordId;
+    const id = newId();
+    const description = i18n.t(`parcelPanel.${parcel ? 'cornerOf' : 'corner'}`, { number, parcel });
+    const facts = { pointId, code: '', description, source: 'drawn' } as const;
+    points.push(...addPoint({ id, projectId, layerId }, at, facts));
+    pointId = pointIdAfter(pointId);
+    return id;
+  });
+  if (points.length > 0) await commit(projectId, [...edits, ...points]);
+  return ids;
+}

@@ -1,0 +1,2 @@
+export * from './corners';
+export * from './neighbours';
