@@ -115,7 +115,7 @@ describe('text', () => {
     ['strasse', 'Mühlenbachstraße', ['straße']],
     ['isiklr 12', 'Işıklar 12', ['Işıklar', '12']],
   ])('highlights %s in %s', (text, value, marked) => {
-    const { sought } = ParcelIndex.of([parcel('1', { value })]).search({ text });
+    const [{ sought }] = ParcelIndex.of([parcel('1', { value })]).search({ text }).hits;
     expect(highlightRanges(value, sought).map((range) => value.slice(...range))).toEqual(marked);
   });
 });

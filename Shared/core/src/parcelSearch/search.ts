@@ -17,14 +17,14 @@ export interface ParcelQuery extends ParcelFilters {
 export interface ParcelHit {
   id: string;
   kind: MatchKind;
+  /** What `highlightRanges` looks for, corrected typos included. */
+  sought: string[];
 }
 
 export interface ParcelResults {
   hits: ParcelHit[];
   /** Whether more parcels match than the limit let through. */
   more: boolean;
-  /** What `highlightRanges` looks for, corrected typos included. */
-  sought: string[];
 }
 
 export const RESULT_LIMIT = 50;
@@ -100,16 +100,15 @@ export function searchBlocks(blocks: Block[], tiers: Tier[], query: ParcelQuery)
   }
 
   const hits: ParcelHit[] = [];
-  const sought = new Set<string>();
   for (const tier of tiers) {
     const best = hits.length > limit ? [] : bestOf(tier, limit + 1 - hits.length);
+    if (best.length === 0) continue;
+    const needles = tier.conditions.flatMap(({ inNumber, inText }) => [...inNumber, ...inText]);
+    const sought = needles.map(({ text }) => text);
     for (const { visit, slot } of best) {
       addSlot((visit.listed ??= noSlots()), slot);
-      hits.push({ id: itemAt(visit.block.ids, slot), kind: tier.kind });
-    }
-    for (const { inNumber, inText } of best.length > 0 ? tier.conditions : []) {
-      for (const { text } of [...inNumber, ...inText]) sought.add(text);
+      hits.push({ id: itemAt(visit.block.ids, slot), kind: tier.kind, sought });
     }
   }
-  return { hits: hits.slice(0, limit), more: hits.length > limit, sought: [...sought] };
+  return { hits: hits.slice(0, limit), more: hits.length > limit };
 }

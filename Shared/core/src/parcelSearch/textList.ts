@@ -32,7 +32,7 @@ export function forEachHolding(
   }
 }
 
-const GRAM_BITS = 1 << 13;
+const GRAM_BITS = 1 << 15;
 
 /** A hash of each run of two, three and four characters. */
 function forEachGram(text: string, visit: (gram: number) => void): void {

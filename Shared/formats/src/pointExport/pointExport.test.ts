@@ -1,7 +1,8 @@
+import { cornersOf } from '@cad-gis-field/core/boundary';
 import { createGrid } from '@cad-gis-field/core/crs';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
-import { hasOwnAxes, pointsCsv, pointsPage, stakeoutCsv } from '.';
+import { cornersCsv, cornersPage, hasOwnAxes, pointsCsv, pointsPage, stakeoutCsv } from '.';
 
 const pace = async () => {};
 const point = (fields = {}) => ({
@@ -83,5 +84,33 @@ describe('points as a page', () => {
       pointsPage(Array(count).fill(point()), { title: '', notes: [], headings });
     expect(print(5000).split('<tr>')).toHaveLength(5002);
     expect(() => print(5001)).toThrow('at most 5000 points');
+  });
+});
+
+describe('corners and sides', () => {
+  const vertices = [
+    [0, 0],
+    [20, 0],
+    [20, 20],
+  ];
+  const corners = cornersOf({
+    type: 'polygon',
+    geometry: { parts: [[{ vertices, bulges: [1, 0, 0] }]] },
+  });
+
+  test('as CSV give an arc its radius, and keep the number from running as a formula', async () => {
+    const [arc, line] = rowsOf(await cornersCsv('=1/2', corners, createGrid(32633), pace));
+    expect(arc).toMatchObject({ Length: '31.416', Bearing: '90.0000', Radius: '-10.000' });
+    expect(line).toMatchObject({ 'To corner': '3', Radius: '', Parcel: "'=1/2" });
+  });
+
+  test('as a page keep markup as text', () => {
+    const page = cornersPage(corners, {
+      title: '<b>',
+      notes: [],
+      headings: new Proxy({}, { get: (_, name) => name }),
+    });
+    expect(page).toContain('<h1>&#60;b&#62;</h1>');
+    expect(page).toContain('<td class="figure">225.0000°</td>');
   });
 });

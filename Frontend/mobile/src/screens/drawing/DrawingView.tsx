@@ -1,3 +1,4 @@
+import type { Feature } from '@cad-gis-field/core/editing';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { ActiveLayerPill } from '@/components/layers/ActiveLayerPill';
 import { AccuracyPill } from '@/components/position/AccuracyPill';
 import { useLivePosition } from '@/hooks/useLivePosition';
 import { useWayMarks } from '@/hooks/useWayMarks';
+import { usePanelCanvas } from '@/screens/parcels/panel/usePanelCanvas';
 import { useDrawingStore } from '@/store/drawing/drawingStore';
 import { wantsVertex } from '@/store/drawing/vertexInput';
 import { useProjectStore } from '@/store/projectStore';
@@ -18,11 +20,13 @@ import { onCanvasTouch } from './touchInput';
 
 interface Props {
   camera: Camera;
+  /** The polygon whose panel is open. The tools then rest, and keep what they hold. */
+  panelFeature?: Feature;
   onLayers: () => void;
 }
 
 /** The canvas and what floats on it. */
-export function DrawingView({ camera, onLayers }: Props): ReactElement {
+export function DrawingView({ camera, panelFeature, onLayers }: Props): ReactElement {
   const { t } = useTranslation();
   const state = useDrawingStore();
   const personal = useProjectStore((project) => project.personal);
@@ -35,29 +39,40 @@ export function DrawingView({ camera, onLayers }: Props): ReactElement {
     () => drawingMarks(state, personal, camera.view),
     [state, personal, camera],
   );
-  const marks = useMemo(() => [...positionMarks, ...toolMarks], [positionMarks, toolMarks]);
+  const panel = usePanelCanvas(camera, panelFeature);
+  const ownMarks = panel?.marks ?? toolMarks;
+  const marks = useMemo(() => [...positionMarks, ...ownMarks], [positionMarks, ownMarks]);
 
   const crosshair = focused && personal.crosshair && wantsVertex(state);
   return (
-    <DrawingCanvas camera={camera} marks={marks} onTouch={onCanvasTouch} aims={!crosshair}>
-      {/* The loupe may need the top of the canvas. */}
-      <View
-        pointerEvents="box-none"
-        className="absolute inset-x-2 top-2 flex-row items-center justify-between gap-2"
-        style={{ opacity: state.aim?.finger ? 0 : 1 }}
-      >
-        <ActiveLayerPill onPress={onLayers} />
-        <AccuracyPill />
-      </View>
-      <CanvasControls camera={camera}>
-        <IconButton
-          variant="floating"
-          icon="locate"
-          label={t('drawing.canvas.myPosition')}
-          onPress={goToPosition}
-        />
-      </CanvasControls>
-      {crosshair ? <Crosshair camera={camera} /> : <PositionButton camera={camera} />}
+    <DrawingCanvas
+      camera={camera}
+      marks={marks}
+      onTouch={panel?.onTouch ?? onCanvasTouch}
+      aims={!crosshair}
+    >
+      {!panel && (
+        <>
+          {/* The loupe may need the top of the canvas. */}
+          <View
+            pointerEvents="box-none"
+            className="absolute inset-x-2 top-2 flex-row items-center justify-between gap-2"
+            style={{ opacity: state.aim?.finger ? 0 : 1 }}
+          >
+            <ActiveLayerPill onPress={onLayers} />
+            <AccuracyPill />
+          </View>
+          <CanvasControls camera={camera}>
+            <IconButton
+              variant="floating"
+              icon="locate"
+              label={t('drawing.canvas.myPosition')}
+              onPress={goToPosition}
+            />
+          </CanvasControls>
+          {crosshair ? <Crosshair camera={camera} /> : <PositionButton camera={camera} />}
+        </>
+      )}
     </DrawingCanvas>
   );
 }

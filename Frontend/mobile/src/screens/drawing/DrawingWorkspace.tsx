@@ -3,7 +3,10 @@ import type { Project } from '@cad-gis-field/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { groundBounds } from '@/canvas';
 import { Screen } from '@/components';
+import { ParcelPanel } from '@/screens/parcels/panel/ParcelPanel';
+import { usePanelFeature } from '@/screens/parcels/panel/usePanelCanvas';
 import { storedDraft } from '@/store/drawing/drafting';
 import { inOrder, useDrawingStore } from '@/store/drawing/drawingStore';
 import { refreshSelection } from '@/store/drawing/selecting';
@@ -25,6 +28,7 @@ export function DrawingWorkspace({ project, focus }: Props): ReactElement {
   const projectId = project.id;
   const camera = useDrawingCamera(projectId, focus);
   const [sheet, setSheet] = useState<SheetName>();
+  const panelFeature = usePanelFeature();
 
   useEffect(() => {
     const count = storedDraft()?.vertices.length;
@@ -47,6 +51,12 @@ export function DrawingWorkspace({ project, focus }: Props): ReactElement {
       title={project.name}
       subtitle={t('drawing.subtitle', { epsg: project.crsEpsg, unit: unitName(project) })}
       actions={[
+        {
+          icon: 'search',
+          label: t('parcels.title'),
+          onPress: () =>
+            navigation.navigate('ParcelSearch', { projectId, view: groundBounds(camera.view) }),
+        },
         { icon: 'flag-outline', label: t('common.screens.Stakeout'), onPress: stakeOut },
         {
           icon: 'list',
@@ -61,10 +71,18 @@ export function DrawingWorkspace({ project, focus }: Props): ReactElement {
       ]}
       dockClassName="gap-0 border-t-0 px-0 py-0"
       dock={
-        <DrawingDock project={project} camera={camera} onSheet={setSheet} onStakeOut={stakeOut} />
+        panelFeature ? (
+          <ParcelPanel project={project} feature={panelFeature} />
+        ) : (
+          <DrawingDock project={project} camera={camera} onSheet={setSheet} onStakeOut={stakeOut} />
+        )
       }
     >
-      <DrawingView camera={camera} onLayers={() => setSheet('layers')} />
+      <DrawingView
+        camera={camera}
+        panelFeature={panelFeature}
+        onLayers={() => setSheet('layers')}
+      />
       <DrawingSheets project={project} camera={camera} sheet={sheet} onSheet={setSheet} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useCamera, type Camera } from '@/canvas';
 import { chooseTool, storedDraft } from '@/store/drawing/drafting';
 import { inOrder, useDrawingStore } from '@/store/drawing/drawingStore';
 import { select } from '@/store/drawing/selecting';
+import { closePanel } from '@/store/parcels/parcelPanelStore';
 import { isOpen, setPersonal, useProjectStore } from '@/store/projectStore';
 
 const SAVE_AFTER_MS = 800;
@@ -27,6 +28,7 @@ export function useDrawingCamera(projectId: string, focus: Focus): Camera {
 
   useEffect(() => {
     const { focusId, area } = focus;
+    if (focusId || area) closePanel();
     if (focusId) void inOrder(() => showEntity(camera, focusId));
     else if (area) camera.fit(area);
   }, [camera, focus]);

@@ -10,12 +10,15 @@ interface ParcelPanelState {
   id?: string;
   /** The number of the corner picked to start staking from. */
   corner?: number;
+  /** Counts up, so that opening the same parcel again also brings it back into view. */
+  openings: number;
 }
 
-export const useParcelPanelStore = create<ParcelPanelState>(() => ({}));
+export const useParcelPanelStore = create<ParcelPanelState>(() => ({ openings: 0 }));
 const { getState, setState } = useParcelPanelStore;
 
-export const openPanel = (id: string): void => setState({ id, corner: undefined });
+export const openPanel = (id: string): void =>
+  setState({ id, corner: undefined, openings: getState().openings + 1 });
 
 export const closePanel = (): void => setState({ id: undefined, corner: undefined });
 

@@ -2,6 +2,7 @@ import type { Project } from '@cad-gis-field/core/model';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Camera } from '@/canvas';
+import { PanelOffer } from '@/screens/parcels/panel/PanelOffer';
 import { useDrawingStore } from '@/store/drawing/drawingStore';
 import { useProjectStore } from '@/store/projectStore';
 import type { SheetName } from '../sheets/DrawingSheets';
@@ -35,6 +36,7 @@ export function DrawingDock({ project, camera, onSheet, onStakeOut }: Props): Re
         {operation?.kind === 'vertices' && (
           <VertexActions camera={camera} handle={operation.handle} />
         )}
+        {selecting && <PanelOffer />}
         {selecting ? (
           <SelectionActions onSheet={onSheet} onStakeOut={onStakeOut} />
         ) : wantsRadius || idleVertices ? (

@@ -31,7 +31,7 @@ export function ParcelPanel({ project, feature }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
-  const picked = useParcelPanelStore((state) => state.corner);
+  const { id, corner: picked } = useParcelPanelStore();
   const firstTab = feature.parcel ? 'attributes' : 'corners';
   const [tab, setTab] = useState<Tab | undefined>(height < TALL_SCREEN ? undefined : firstTab);
   const [busy, setBusy] = useState(false);
@@ -116,7 +116,8 @@ export function ParcelPanel({ project, feature }: Props): ReactElement {
           className="min-h-14 flex-1"
           icon="flag"
           label={picked ? t('parcelPanel.stakeFrom', { number: picked }) : t('parcelPanel.stake')}
-          busy={busy}
+          // The last parcel stays on screen while the next is read, and must not be staked for it.
+          busy={busy || id !== feature.entity.id}
           onPress={stake}
         />
       </View>

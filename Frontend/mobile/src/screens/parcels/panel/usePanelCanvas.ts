@@ -44,7 +44,7 @@ export interface PanelCanvas {
 /** While a panel is open, the canvas frames its polygon, and a tap picks a corner or another parcel. */
 export function usePanelCanvas(camera: Camera, feature?: Feature): PanelCanvas | undefined {
   const entity = feature?.entity;
-  const picked = useParcelPanelStore((state) => state.corner);
+  const { corner: picked, openings } = useParcelPanelStore();
   const height = useStore(camera.seen, ({ view }) => view.height);
   const restingView = useStore(camera.seen, ({ view, moving }) =>
     entity && !moving ? view : undefined,
@@ -53,7 +53,7 @@ export function usePanelCanvas(camera: Camera, feature?: Feature): PanelCanvas |
 
   useEffect(() => {
     if (entity) camera.fit(shapeBounds(entity));
-  }, [camera, entity, height]);
+  }, [camera, entity, height, openings]);
 
   return useMemo(() => {
     if (!entity || corners.length === 0) return undefined;

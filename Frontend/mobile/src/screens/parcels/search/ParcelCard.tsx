@@ -14,7 +14,7 @@ import { ParcelThumbnail } from './ParcelThumbnail';
 interface Props {
   project: Project;
   feature: ParcelFeature;
-  sought: string[];
+  sought?: string[];
   /** Says that the match is doubtful, or that another parcel has this number. */
   caution?: 'near' | 'repeated';
   origin?: Coord;
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export const ParcelCard = memo(function ParcelCard(props: Props): ReactElement {
-  const { project, feature, sought, caution, origin, onOpen } = props;
+  const { project, feature, sought = [], caution, origin, onOpen } = props;
   const { t } = useTranslation();
   const { parcel } = feature;
   const { use, places, reason } = cardFacts(parcel, project.privateFields, sought);

@@ -8,6 +8,7 @@ import { i18n } from '@/i18n';
 import { areaFigure, parcelAreaText } from '../parcelText';
 import { hasAreaRange, isChosen, isFiltered, toggled } from './filterChoices';
 
+const QUICK_FIELDS = 2;
 const QUICK_VALUES = 8;
 
 function rangeText({ minAreaM2: min, maxAreaM2: max }: ParcelFilters, grid: Grid): string {
@@ -33,12 +34,12 @@ export function ParcelChips(props: Props): ReactElement {
   const { t } = useTranslation();
   const { values = [] } = filters;
   // "True" or "3" says nothing without its field's name, which the Filters sheet gives.
-  const facet = facets.find((one) =>
-    one.values.every(({ value }) => /^(?!true|false)\D/i.test(value)),
-  );
-  const quick = (facet?.values ?? [])
-    .slice(0, QUICK_VALUES)
-    .map(({ value }) => ({ field: facet!.field, value }));
+  const quick = facets
+    .filter((facet) => facet.values.every(({ value }) => /^(?!true|false)\D/i.test(value)))
+    .slice(0, QUICK_FIELDS)
+    .flatMap(({ field, values: offered }) =>
+      offered.slice(0, QUICK_VALUES).map(({ value }) => ({ field, value })),
+    );
   const others = values.filter((one) => !isChosen(quick, one));
 
   return (

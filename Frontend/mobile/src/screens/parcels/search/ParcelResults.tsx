@@ -6,7 +6,7 @@ import { Button, Text } from '@/components';
 import { ParcelCard } from './ParcelCard';
 import type { Results } from './useParcelResults';
 
-type CardRow = Pick<ComponentProps<typeof ParcelCard>, 'feature' | 'caution'>;
+type CardRow = Pick<ComponentProps<typeof ParcelCard>, 'feature' | 'caution' | 'sought'>;
 type Row = { key: string } & (CardRow | { heading: 'listed' });
 
 function rowsOf({ found, recent }: Results): Row[] {
@@ -14,9 +14,9 @@ function rowsOf({ found, recent }: Results): Row[] {
   for (const { parcel } of found.map(({ feature }) => feature)) {
     counts.set(parcel.parcelNumber, (counts.get(parcel.parcelNumber) ?? 0) + 1);
   }
-  const cards = found.map(({ feature, kind }): Row => {
+  const cards = found.map(({ feature, kind, sought }): Row => {
     const repeated = counts.get(feature.parcel.parcelNumber)! > 1 ? 'repeated' : undefined;
-    return { key: feature.parcel.id, feature, caution: kind === 'near' ? kind : repeated };
+    return { key: feature.parcel.id, feature, sought, caution: kind === 'near' ? kind : repeated };
   });
   if (recent.length === 0) return cards;
   const recents = recent.map((feature) => ({ key: `recent ${feature.parcel.id}`, feature }));
@@ -59,7 +59,7 @@ export function ParcelResults({ results, onMore, ...card }: Props): ReactElement
             {...card}
             feature={item.feature}
             caution={item.caution}
-            sought={results.sought}
+            sought={item.sought}
           />
         )
       }

@@ -13,7 +13,6 @@ import { ParcelCard } from './ParcelCard';
 /** With a very poor fix, half the town could be meant. */
 const FURTHEST_M = 50;
 const MOST_SHOWN = 12;
-const NOTHING: string[] = [];
 
 interface Props {
   project: Project;
@@ -63,13 +62,7 @@ export function ParcelsHere({ project, onOpen }: Props): ReactElement {
         {doubt ? <Banner tone="warning" message={doubt} /> : null}
       </View>
       {data.slice(0, MOST_SHOWN).map(({ feature }) => (
-        <ParcelCard
-          key={feature.parcel.id}
-          project={project}
-          feature={feature}
-          sought={NOTHING}
-          onOpen={onOpen}
-        />
+        <ParcelCard key={feature.parcel.id} project={project} feature={feature} onOpen={onOpen} />
       ))}
     </ScrollView>
   );

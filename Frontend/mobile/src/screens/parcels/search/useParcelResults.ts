@@ -1,5 +1,5 @@
 import type { Project } from '@cad-gis-field/core/model';
-import type { MatchKind, ParcelIndex, ParcelQuery } from '@cad-gis-field/core/parcelSearch';
+import type { ParcelHit, ParcelIndex, ParcelQuery } from '@cad-gis-field/core/parcelSearch';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { parcelIndex, useParcelIndexStore } from '@/store/parcels/parcelIndexStore';
@@ -7,10 +7,9 @@ import { readParcelFeatures, type ParcelFeature } from '@/store/parcels/parcelPl
 
 export interface Results {
   query: ParcelQuery;
-  found: { feature: ParcelFeature; kind: MatchKind }[];
+  found: (ParcelHit & { feature: ParcelFeature })[];
   recent: ParcelFeature[];
   more: boolean;
-  sought: string[];
 }
 
 /** Starts building the index, or does so again after a failure. The store tells how it went. */
@@ -36,11 +35,11 @@ export function useParcelResults(
   return useQuery({
     queryKey: ['parcelResults', revision, query, recentIds],
     queryFn: async (): Promise<Results> => {
-      const { hits, more, sought } = index.search(query);
-      const kinds = new Map(hits.map(({ id, kind }) => [id, kind]));
-      const features = await readParcelFeatures([...kinds.keys()]);
-      const found = features.map((feature) => ({ feature, kind: kinds.get(feature.parcel.id)! }));
-      return { query, found, recent: await readParcelFeatures(recentIds), more, sought };
+      const { hits, more } = index.search(query);
+      const byId = new Map(hits.map((hit) => [hit.id, hit]));
+      const features = await readParcelFeatures([...byId.keys()]);
+      const found = features.map((feature) => ({ ...byId.get(feature.parcel.id)!, feature }));
+      return { query, found, recent: await readParcelFeatures(recentIds), more };
     },
     placeholderData: keepPreviousData,
     gcTime: 0,
