@@ -82,6 +82,8 @@ export function DrawingCanvas({
       <GestureDetector gesture={gesture}>
         <View
           {...wheel}
+          // A browser follows a tap with a click, which would answer a dialog that the tap opened.
+          onTouchEnd={(event) => event.cancelable && event.preventDefault()}
           accessible
           role="img"
           aria-label={t('drawing.canvas.label')}

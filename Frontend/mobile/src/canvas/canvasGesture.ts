@@ -18,6 +18,8 @@ export interface CanvasTouch {
 }
 
 const HOLD_MS = 300;
+/** Well past a hold, which then wins, so that no length of press is neither. */
+const TAP_MS = 1500;
 /** A gloved tap rolls a little. */
 const SLOP_PX = 12;
 /** Where a held finger means nothing, the drawing can be nudged. */
@@ -85,7 +87,7 @@ export function canvasGesture(
 
   const tap = Gesture.Tap()
     .maxDistance(SLOP_PX)
-    .maxDuration(aims ? HOLD_MS : 3 * HOLD_MS)
+    .maxDuration(TAP_MS)
     .onEnd(({ x, y }, succeeded) => {
       if (succeeded && !fingersShared.get() && !holding.get()) send('tap', x, y);
     });

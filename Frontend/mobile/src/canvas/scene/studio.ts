@@ -50,8 +50,11 @@ export class Studio {
   stroke(color: string, width: number, lineType: LineType = 'solid', opacity = 1): SkPaint {
     return this.paint(`${color} ${opacity} ${width} ${lineType}`, color, opacity, (paint) => {
       paint.setStyle(PaintStyle.Stroke);
-      paint.setStrokeWidth(width);
-      paint.setAntiAlias(width === 0 || width >= 2 || this.pixelRatio < SHARP_PIXEL_RATIO);
+      const { pixelRatio } = this;
+      const sharp = width > 0 && width < 2 && pixelRatio >= SHARP_PIXEL_RATIO;
+      // Whole device pixels, or unsmoothed lines of one width would not look it.
+      paint.setStrokeWidth(sharp ? Math.round(width * pixelRatio) / pixelRatio : width);
+      paint.setAntiAlias(!sharp);
       if (width >= 2 || lineType !== 'solid') paint.setStrokeCap(StrokeCap.Round);
       paint.setStrokeJoin(width >= 2 ? StrokeJoin.Round : StrokeJoin.Bevel);
       if (lineType === 'solid') return;
