@@ -19,7 +19,7 @@ import {
   type Batches,
 } from '@/services/storage';
 import { announceChange } from './changeFeed';
-import { remember } from './historyStore';
+import { remember, useHistoryStore } from './historyStore';
 import { storeChange } from './layerTransfers';
 import {
   closeProject,
@@ -123,6 +123,8 @@ export async function commitBatches(
   await keepActiveLayer(projectId);
   await commitChange(localDatabase, projectId, noted(), alongside);
   if (change) remember(projectId, change);
+  // An earlier step knows nothing of this one, and could part a polygon from its new parcel.
+  else useHistoryStore.setState({ past: [], future: [] });
   await showLargeChange(projectId);
 }
 

@@ -6,6 +6,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { colors } from '@/theme';
 import { inkFor } from '@/theme/ink';
 import { toPixel, type Pixel, type View } from '../view';
+import { LEGIBLE_PX } from './cadText';
 import { labelAnchor } from './labelAnchor';
 import { CAP_HEIGHT, type Studio } from './studio';
 import type { LayerLook } from './tilePicture';
@@ -40,7 +41,7 @@ export class Labeller {
     private readonly area: Bounds,
     tiles: Tile[],
   ) {
-    this.written = new WrittenTexts(tiles, area, view.scale);
+    this.written = new WrittenTexts(tiles, area, LEGIBLE_PX * view.scale);
   }
 
   labelTile(tile: Tile, layer: LayerLook): void {

@@ -1,6 +1,5 @@
 import { boundsOverlap, type Bounds } from '@cad-gis-field/core/geometry';
 import { KIND, type Tile } from '@cad-gis-field/core/tiles';
-import { LEGIBLE_PX } from './cadText';
 
 /** The CAD texts that can be read in a view, a line at a time. They are gathered on first asking. */
 export class WrittenTexts {
@@ -9,7 +8,7 @@ export class WrittenTexts {
   constructor(
     private readonly tiles: Tile[],
     private readonly area: Bounds,
-    private readonly unitsPerPixel: number,
+    private readonly legibleHeight: number,
   ) {}
 
   says(text: string, within: Bounds): boolean {
@@ -22,8 +21,7 @@ export class WrittenTexts {
     for (const tile of this.tiles) {
       const { kinds, sizes } = tile.arrays;
       tile.index.search(...this.area, (entity, ...bounds) => {
-        if (kinds[entity] !== KIND.text || sizes[entity] < LEGIBLE_PX * this.unitsPerPixel)
-          return false;
+        if (kinds[entity] !== KIND.text || sizes[entity] < this.legibleHeight) return false;
         for (const line of tile.detailsOf(entity).text?.split('\n') ?? []) {
           if (!places.get(line.trim())?.push(bounds)) places.set(line.trim(), [bounds]);
         }

@@ -5,7 +5,7 @@ export const parcelMaking = {
   labelLayer: 'Layer with the numbers',
   noLabelLayer: 'None chosen',
   clear: 'None',
-  clearLabelLayer: 'Use no layer of numbers',
+  clearLabelLayer: 'None: use no layer of numbers',
   boundaryLayers: 'Layers with the boundaries',
   noLayers: 'This project has nothing drawn yet. Import a drawing, or draw a polygon.',
   chooseFirst: 'Tick a boundary layer',
