@@ -58,23 +58,21 @@ export const expectPlace = (page: Page, e: number, n: number) =>
 export async function locateGround(page: Page) {
   const box = await canvas(page).boundingBox();
   const pixels = [100, 300].map((down) => ({ x: box.x + 6, y: box.y + down }));
-  const idle = await placeShown(page);
-  const places = [];
-  for (const { x, y } of pixels) {
-    // Twice the same, and new: a busy page answers late.
-    await expect(async () => {
-      const readings = [];
-      for (const from of [y + 9, y - 9]) {
-        await page.mouse.move(x, from);
-        await page.mouse.move(x, y);
-        await page.waitForTimeout(150);
-        readings.push(await placeShown(page));
-      }
-      expect(readings[0]).toEqual(readings[1]);
-      expect([[0, 0], idle, ...places]).not.toContainEqual(readings[0]);
-      places.push(readings[0]);
-    }).toPass();
-  }
+  let places = [];
+  // Each place is read twice, as a busy page answers late and may still be framing the drawing.
+  await expect(async () => {
+    places = [];
+    for (const { x, y } of [...pixels, ...pixels]) {
+      const before = await placeShown(page);
+      await page.mouse.move(x + 1, y);
+      await page.mouse.move(x, y);
+      await expect.poll(() => placeShown(page), { timeout: 3000 }).not.toEqual(before);
+      await page.waitForTimeout(100);
+      places.push(await placeShown(page));
+    }
+    expect(places.slice(2)).toEqual(places.slice(0, 2));
+    expect(places).not.toContainEqual([0, 0]);
+  }).toPass();
   await page.mouse.move(box.x + 6, box.y - 10);
   const [downE, downN] = [0, 1].map((axis) => (places[1][axis] - places[0][axis]) / 200);
   const square = downE ** 2 + downN ** 2;
