@@ -5,25 +5,14 @@ import { i18n } from '@/i18n';
 import { localDatabase } from '@/services/storage';
 import { readEntityCounts, readLayerEntityIds } from '@/services/storage/layerContents';
 import { choose, confirm } from './dialogStore';
-import { useHistoryStore } from './historyStore';
 import { activateLayer, attempt, editLayers, layerById, pastLocks } from './layerActions';
 import { attachTransfer } from './layerTransfers';
 import { selectActiveLayer, useProjectStore } from './projectStore';
-import { dismissToast, showToast, useToastStore } from './toastStore';
-import { undo } from './undo';
+import { showToast } from './toastStore';
+import { offerUndo } from './undo';
 
 const { getState } = useProjectStore;
 const NAMES_LISTED = 5;
-
-/** The offer ends with the next step, which is the one that Undo would then take back. */
-function offerUndo(message: string): void {
-  const action = { label: i18n.t('common.undo'), onPress: () => void pastLocks(undo) };
-  showToast(message, { action });
-  const stop = useHistoryStore.subscribe(() => {
-    stop();
-    if (useToastStore.getState().toast?.action === action) dismissToast();
-  });
-}
 
 async function removeLayer(layerId: string, heirId?: string): Promise<number> {
   const ids = await readLayerEntityIds(localDatabase, layerId);

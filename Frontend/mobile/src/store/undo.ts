@@ -1,8 +1,11 @@
-import { reversed } from '@cad-gis-field/core/editing';
+import { reversed, type Change } from '@cad-gis-field/core/editing';
 import { Problem } from '@cad-gis-field/core/problems';
+import { i18n } from '@/i18n';
 import { applyChange } from './changes';
 import { useHistoryStore } from './historyStore';
+import { pastLocks } from './layerActions';
 import { isOpen } from './projectStore';
+import { dismissToast, showToast, useToastStore } from './toastStore';
 
 type Pile = 'past' | 'future';
 
@@ -10,10 +13,10 @@ type Pile = 'past' | 'future';
 const isOvertaken = (error: unknown): boolean =>
   error instanceof Problem && error.key === 'problems.edit.stale';
 
-async function step(from: Pile, to: Pile): Promise<void> {
+async function step(from: Pile, to: Pile): Promise<Change | undefined> {
   const { projectId, [from]: steps } = useHistoryStore.getState();
   const change = steps.at(-1);
-  if (!projectId || !change || !isOpen(projectId)) return;
+  if (!projectId || !change || !isOpen(projectId)) return undefined;
   const take = (): void =>
     useHistoryStore.setState((history) => ({
       [from]: history[from].filter((other) => other !== change),
@@ -28,17 +31,28 @@ async function step(from: Pile, to: Pile): Promise<void> {
   }
   take();
   useHistoryStore.setState((history) => ({ [to]: [...history[to], change] }));
+  return change;
 }
 
 let queue: Promise<unknown> = Promise.resolve();
 
-function inTurn(from: Pile, to: Pile): Promise<void> {
+function inTurn(from: Pile, to: Pile): Promise<Change | undefined> {
   const turn = queue.then(() => step(from, to));
   queue = turn.catch(() => undefined);
   return turn;
 }
 
-/** Takes back the open project's last change. Rejects with the reason where the rules refuse. */
-export const undo = (): Promise<void> => inTurn('past', 'future');
+/** Takes back the open project's last change, and gives it. Rejects where the rules refuse. */
+export const undo = (): Promise<Change | undefined> => inTurn('past', 'future');
 
-export const redo = (): Promise<void> => inTurn('future', 'past');
+export const redo = (): Promise<Change | undefined> => inTurn('future', 'past');
+
+/** The offer ends with the next step, which is the one that Undo would then take back. */
+export function offerUndo(message: string): void {
+  const action = { label: i18n.t('common.undo'), onPress: () => void pastLocks(undo) };
+  showToast(message, { action });
+  const stop = useHistoryStore.subscribe(() => {
+    stop();
+    if (useToastStore.getState().toast?.action === action) dismissToast();
+  });
+}

@@ -28,6 +28,8 @@ export interface SnapQuery {
   rightAngle?: boolean;
   /** The vertex being moved. Neither its copies nor the edges that hang on them attract. */
   dragged?: Coord;
+  /** Whether an entity with such a copy stays where it is, so that its edges attract after all. */
+  staysPut?: (source: SnapSource) => boolean;
 }
 
 export interface SnapSource {

@@ -34,9 +34,10 @@ export class Surroundings {
   private nearEdges?: NearEdge[];
   private next?: Surroundings;
 
-  static of({ tiles, draft, dragged }: SnapQuery, at: Coord, limit: number): Surroundings {
+  static of(query: SnapQuery, at: Coord, limit: number): Surroundings {
+    const { tiles, draft } = query;
     const all = draft?.length ? tiles.concat(draftTiles(draft)) : tiles;
-    return new Surroundings(all, at, Math.min(FIRST_RADIUS, limit), limit, dragged);
+    return new Surroundings(all, at, Math.min(FIRST_RADIUS, limit), limit, query);
   }
 
   private constructor(
@@ -44,13 +45,13 @@ export class Surroundings {
     readonly at: Coord,
     readonly radius: number,
     private readonly limit: number,
-    private readonly dragged: Coord | undefined,
+    private readonly drag: Pick<SnapQuery, 'dragged' | 'staysPut'>,
   ) {
     this.runs = runsIn(tiles, boundsAround(at, radius));
   }
 
   vertices(): NearVertex[] {
-    const { dragged } = this;
+    const { dragged } = this.drag;
     const near = verticesNear(this.runs, this.at, this.radius);
     return dragged ? near.filter(({ coord }) => !isCopyOf(coord, dragged)) : near;
   }
@@ -58,9 +59,9 @@ export class Surroundings {
   /** In the order of their tiles. */
   edges(): NearEdge[] {
     if (!this.nearEdges) {
-      const { dragged } = this;
+      const { dragged, staysPut } = this.drag;
       const near = edgesNear(this.runs, this.at, this.radius);
-      this.nearEdges = dragged ? near.filter((edge) => !hangsOn(edge, dragged)) : near;
+      this.nearEdges = dragged ? near.filter((edge) => !hangsOn(edge, dragged) || staysPut?.(edge.run)) : near;
     }
     return this.nearEdges;
   }
@@ -69,12 +70,12 @@ export class Surroundings {
   wider(): Surroundings | undefined {
     if (!(this.radius < this.limit)) return undefined;
     const radius = Math.min(this.radius * GROWTH, this.limit);
-    return (this.next ??= new Surroundings(this.tiles, this.at, radius, this.limit, this.dragged));
+    return (this.next ??= new Surroundings(this.tiles, this.at, radius, this.limit, this.drag));
   }
 
   widest(): Surroundings {
-    const { tiles, at, limit, dragged } = this;
-    return this.radius < limit ? new Surroundings(tiles, at, limit, limit, dragged) : this;
+    const { tiles, at, limit, drag } = this;
+    return this.radius < limit ? new Surroundings(tiles, at, limit, limit, drag) : this;
   }
 }
 

@@ -19,7 +19,11 @@ export interface Handle {
 /** Where a handle is taken to, or that its vertex goes. */
 export type CornerEdit = { handle: Handle; to: Coord | 'removed' };
 
+/** An arc with more is all but a whole circle. */
+const MAX_BULGE = 1000;
+
 const hasEdges = (shape: Shape): boolean => shape.type === 'polyline' || shape.type === 'polygon';
+const hasCorners = (shape: Shape): boolean => hasEdges(shape) || shape.type === 'arc';
 
 /** In order along the shape: each vertex, then the middle of its edge. */
 export function handlesOf(shape: Shape): Handle[] {
@@ -60,11 +64,22 @@ function spliced<T>(items: T[], at: number, count: number, ...added: T[]): T[] {
   return [...items.slice(0, at), ...added, ...items.slice(at + count)];
 }
 
+/** Of the arc from `from` to `to` that goes on round to `onward`: the inscribed angle gives it. */
+function bulgeTowards(from: Coord, to: Coord, onward: Coord): number {
+  const [aE, aN] = [from[0] - onward[0], from[1] - onward[1]];
+  const [bE, bN] = [to[0] - onward[0], to[1] - onward[1]];
+  return Math.tan(Math.atan2(aE * bN - aN * bE, aE * bE + aN * bN) / 2);
+}
+
+/** An arc is bent to pass through the new vertex, so one placed anywhere on it changes nothing. */
 function withVertexAfter({ vertices, bulges }: Path, at: number, vertex: Coord): Path {
-  const half = Math.tan(Math.atan(bulges?.[at] ?? 0) / 2);
+  const [from, to] = [vertices[at], vertices[(at + 1) % vertices.length]];
+  const halves = [bulgeTowards(from, vertex, to), bulgeTowards(vertex, to, from)];
+  // No arc reaches a place in line with the chord and beyond its end.
+  const curved = bulges?.[at] && halves.every((bulge) => Math.abs(bulge) < MAX_BULGE);
   return {
     vertices: spliced(vertices, at + 1, 0, vertex),
-    bulges: bulges && spliced(bulges, at, 1, half, half),
+    bulges: bulges && spliced(bulges, at, 1, ...(curved ? halves : [0, 0])),
   };
 }
 
@@ -111,9 +126,10 @@ export function besideHandle(shape: Shape, { index, insert }: Handle): (Coord | 
 /**
  * The same edit in a neighbour, so that no gap opens between the two; undefined where the
  * neighbour does not share that corner or edge. Survey points never follow: they are evidence.
+ * Nor does a boundary follow a symbol, a text or a circle that happens to stand on its corner.
  */
 export function followCorner(neighbour: Shape, shape: Shape, edit: CornerEdit): Shape | undefined {
-  if (!hasEdges(neighbour) && neighbour.type !== 'arc') return undefined;
+  if (!hasCorners(neighbour) || !hasCorners(shape)) return undefined;
   const { handle, to } = edit;
   const moves = !handle.insert && to !== 'removed';
   const [before, after] = besideHandle(shape, handle);

@@ -44,6 +44,9 @@ function withVertex({ tool, vertices }: Draft, at: Coord, symbolId: SymbolId): D
   if (tool === 'arc' && vertices.length === 2) {
     return done({ type: tool, geometry: { start: vertices[0], through: vertices[1], end: at } });
   }
+  if (tool === 'polygon' && vertices.length > 2 && samePlace(vertices[0], at)) {
+    return finished({ tool, vertices });
+  }
   // The same place twice is one vertex, with the later height if there is one.
   const last = vertices.at(-1);
   if (!last || !samePlace(last, at)) return { draft: { tool, vertices: [...vertices, at] } };
@@ -74,7 +77,7 @@ export function advanceDraft(draft: Draft, event: DraftEvent): DraftOutcome {
   }
 }
 
-/** Only these go on until the user says that they are finished. */
+/** Only these go on until they are finished, or a polygon comes back to its first vertex. */
 export const isOpenEnded = (tool: string): tool is 'polyline' | 'polygon' =>
   tool === 'polyline' || tool === 'polygon';
 

@@ -32,8 +32,8 @@ describe('drawing', () => {
     expect(shapeArea(shape)).toBe(50);
   });
 
-  test('a double tap and closing by hand add no vertex either', () => {
-    const { shape } = play('polygon', [0, 0], [10, 0, 5], [10, 0], [10, 10], [0, 0], FINISH);
+  test('a double tap adds no vertex, and the first vertex again finishes a polygon', () => {
+    const { shape } = play('polygon', [0, 0], [10, 0, 5], [10, 0], [10, 10], [0, 0]);
     expect(verticesOf(shape)).toEqual([
       [0, 0],
       [10, 0, 5],
@@ -220,6 +220,9 @@ describe('editing corners', () => {
     const split = editCorner(rounded, { handle, to: handle.at });
     expect(verticesOf(split)).toHaveLength(5);
     expect(shapeArea(split)).toBeCloseTo(239.27, 3);
+    expect(shapeArea(editCorner(rounded, { handle, to: [23, 1] }))).toBeCloseTo(239.27, 3);
+    expect(shapeArea(editCorner(rounded, { handle, to: [20, 3] }))).toBe(200);
+    expect(shapeArea(editCorner(rounded, { handle, to: [20, 13] }))).toBe(200);
     expect(shapeArea(editCorner(split, { handle: handleAt(split, 25, 5), to: 'removed' }))).toBe(
       200,
     );
@@ -244,5 +247,10 @@ describe('editing corners', () => {
     expect(followCorner(east, west, { handle, to: 'removed' })).toBeUndefined();
     const point = { type: 'point', geometry: { position: [10, 10] } };
     expect(followCorner(point, west, { handle, to: [11, 11] })).toBeUndefined();
+  });
+
+  test('a symbol taken off a corner leaves the boundary where it is', () => {
+    const mark = { type: 'symbol', symbolId: 'peg', geometry: { position: [10, 10] } };
+    expect(followCorner(west, mark, { handle: handlesOf(mark)[0], to: [11, 11] })).toBeUndefined();
   });
 });

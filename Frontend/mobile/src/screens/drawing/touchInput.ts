@@ -1,4 +1,4 @@
-import { samePlace } from '@cad-gis-field/core/geometry';
+import { distanceBetween, samePlace } from '@cad-gis-field/core/geometry';
 import type { Coord } from '@cad-gis-field/core/model';
 import { toGround, toPixel, type CanvasTouch, type View } from '@/canvas';
 import { aimAt, stopAiming } from '@/store/drawing/aiming';
@@ -10,11 +10,17 @@ import { useProjectStore } from '@/store/projectStore';
 
 const { getState, setState } = useDrawingStore;
 
-/** A held finger that moves less than this has not been dragged. */
-const STILL_PX = 6;
+/** A gloved finger rolls this far without meaning to drag. */
+const STILL_PX = 12;
 
-/** Where the finger was first held, while it is dragging a handle or a box. */
-let grabbedAt: Coord | undefined;
+/** A held finger. A corner that it picks up stays put, and a box is a tap, until it is dragged. */
+interface Press {
+  from: Coord;
+  dragged: boolean;
+  holds?: 'corner' | 'box';
+}
+
+let press: Press | undefined;
 
 /** The box between two corners, square to the screen. */
 export function boxCorners(view: View, from: Coord, to: Coord): Coord[] {
@@ -44,55 +50,60 @@ async function tap({ at, view }: CanvasTouch): Promise<void> {
   if (aimsByFinger(state)) await enterTappedVertex(at, view.scale);
 }
 
-function hold(touch: CanvasTouch): void {
+function hold(touch: CanvasTouch, held: Press): void {
   const state = getState();
-  grabbedAt = undefined;
-  if (state.operation?.kind === 'vertices') {
+  const { operation } = state;
+  if (operation?.kind === 'vertices') {
     const handle = handleNear(touch.at, touch.view.scale);
-    if (handle) chooseHandle(handle);
-    grabbedAt = handle && touch.at;
-  } else if (!wantsVertex(state) && !(state.operation?.kind === 'box' && state.operation.corner)) {
+    if (handle) {
+      chooseHandle(handle);
+      held.holds = 'corner';
+      if (aimsByFinger(getState())) setState({ aim: { at: handle.at, finger: touch.at } });
+    }
+  } else if (!wantsVertex(state) && !(operation?.kind === 'box' && operation.corner)) {
     setState({ operation: { kind: 'box', corner: touch.at } });
-    grabbedAt = touch.at;
+    // With Box pressed, a slow tap is its first corner.
+    held.holds = operation ? 'corner' : 'box';
   }
-  follow(touch);
+  follow(touch, held);
 }
 
-function follow({ phase, at, view }: CanvasTouch): void {
+const isResting = (held: Press | undefined): boolean => held?.holds !== undefined && !held.dragged;
+
+function follow({ phase, at, view }: CanvasTouch, held: Press | undefined): void {
   const state = getState();
+  if (isResting(held)) return;
   if (state.operation?.kind === 'box') return setState({ aim: { at } });
   if (aimsByFinger(state)) aimAt(at, view.scale, phase === 'hover' ? undefined : at);
 }
 
-async function release(touch: CanvasTouch, from: Coord | undefined): Promise<void> {
-  const { at, view } = touch;
-  const state = getState();
-  const still = from && Math.hypot(at[0] - from[0], at[1] - from[1]) < STILL_PX * view.scale;
-  if (state.operation?.kind === 'box') {
-    if (still) setState({ operation: undefined, aim: undefined });
-    return tap(touch);
-  }
-  return aimsByFinger(state) && !still ? enterTappedVertex(at, view.scale) : stopAiming();
+function cancel(held: Press | undefined): void {
+  if (held?.holds === 'box') setState({ operation: undefined });
+  stopAiming();
 }
 
-/** Gives a touch on the canvas to whatever the dock is asking for. */
-export function onCanvasTouch(touch: CanvasTouch): void {
-  switch (touch.phase) {
-    case 'tap':
-      return void inOrder(() => tap(touch));
-    case 'hold':
-      return hold(touch);
-    case 'drag':
-    case 'hover':
-      return follow(touch);
-    case 'release': {
-      const from = grabbedAt;
-      grabbedAt = undefined;
-      return void inOrder(() => release(touch, from));
-    }
-    case 'cancel':
-      if (grabbedAt && getState().operation?.kind === 'box') setState({ operation: undefined });
-      grabbedAt = undefined;
-      stopAiming();
+async function release(touch: CanvasTouch, held: Press | undefined): Promise<void> {
+  if (isResting(held)) {
+    cancel(held);
+    return held?.holds === 'box' ? tap(touch) : undefined;
   }
+  const state = getState();
+  if (state.operation?.kind === 'box') return tap(touch);
+  return aimsByFinger(state) ? enterTappedVertex(touch.at, touch.view.scale) : stopAiming();
+}
+
+/** Gives a touch on the canvas to whatever the dock is asking for, after the inputs before it. */
+export function onCanvasTouch(touch: CanvasTouch): void {
+  const { phase, at, view } = touch;
+  if (phase === 'tap') return void inOrder(() => tap(touch));
+  if (phase === 'hold') {
+    const begun = (press = { from: at, dragged: false });
+    return void inOrder(() => hold(touch, begun));
+  }
+  const held = press;
+  if (phase === 'release' || phase === 'cancel') press = undefined;
+  if (phase === 'cancel') return held ? void inOrder(() => cancel(held)) : stopAiming();
+  if (held) held.dragged ||= distanceBetween(held.from, at) > STILL_PX * view.scale;
+  if (phase === 'release') return void inOrder(() => release(touch, held));
+  follow(touch, held);
 }

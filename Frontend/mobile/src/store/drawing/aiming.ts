@@ -8,12 +8,14 @@ import {
   rivalsOf,
   type Snap,
   type SnapQuery,
+  type SnapSource,
 } from '@cad-gis-field/core/snapping';
-import { besideHandle, draftShape } from '@cad-gis-field/core/tools';
+import { besideHandle, draftShape, isOpenEnded } from '@cad-gis-field/core/tools';
 import { formatFixed } from '@cad-gis-field/core/values';
 import { i18n } from '@/i18n';
 import { tickForSnap } from '@/services/haptics';
 import { choose } from '../dialogStore';
+import { layerById } from '../layerActions';
 import { useProjectStore } from '../projectStore';
 import { showToast } from '../toastStore';
 import { storedDraft } from './drafting';
@@ -28,6 +30,14 @@ const REACH_PX = 400;
 const RIVAL_PX = 4;
 /** Copies of a corner that differ by rounding are one place. */
 const SAME_PLACE_M = 0.002;
+
+/** What does not go along with a dragged vertex, such as a locked neighbour, can be slid along. */
+function staysPut({ tile, entity }: SnapSource): boolean {
+  const { operation, selection } = getState();
+  if (selection.includes(tile.detailsOf(entity).id)) return false;
+  const { sharedCorners } = useProjectStore.getState().personal;
+  return operation?.kind === 'move' || !sharedCorners || layerById(tile.layerId).locked;
+}
 
 /** The vertices that lead up to the next one, and the one that it replaces. */
 function leadIn(): Pick<SnapQuery, 'draft' | 'dragged'> & { trail: Coord[] } {
@@ -48,12 +58,14 @@ function leadIn(): Pick<SnapQuery, 'draft' | 'dragged'> & { trail: Coord[] } {
 }
 
 function queryAt(at: Coord, scale: number): SnapQuery {
-  const { oneOff, rightAngle } = getState();
+  const { tool, oneOff } = getState();
+  const rightAngle = getState().rightAngle && isOpenEnded(tool);
   const { trail, ...moving } = leadIn();
   const [from, to] = trail.slice(-2);
   const [radius, reach] = [APERTURE_PX * scale, REACH_PX * scale];
   return {
     ...moving,
+    staysPut,
     at,
     radius,
     reach,

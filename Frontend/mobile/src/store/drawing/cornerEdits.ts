@@ -23,11 +23,24 @@ const { getState, setState } = useDrawingStore;
 
 const HANDLE_PX = 20;
 
-export const chooseHandle = (handle: Handle | undefined): void =>
+/** None where an earlier input, such as an undo, has taken the selection away. */
+function selectedHandles(): Handle[] {
+  const { selected } = getState();
+  return selected.length === 1 ? handlesOf(selected[0].entity) : [];
+}
+
+function chosenHandle(): Handle | undefined {
+  const { operation } = getState();
+  return operation?.kind === 'vertices' ? operation.handle : undefined;
+}
+
+export function chooseHandle(handle: Handle | undefined): void {
+  if (getState().selected.length !== 1) return;
   setState({ operation: { kind: 'vertices', handle }, lastSnap: undefined });
+}
 
 export function startVertexEdit(): void {
-  const handles = handlesOf(getState().selected[0].entity);
+  const handles = selectedHandles();
   chooseHandle(handles.length === 1 ? handles[0] : undefined);
 }
 
@@ -35,18 +48,18 @@ export function startVertexEdit(): void {
 export function handleNear(at: Coord, scale: number): Handle | undefined {
   const offset = (handle: Handle): number =>
     distanceBetween(handle.at, at) / scale + (handle.insert ? HANDLE_PX / 4 : 0);
-  return handlesOf(getState().selected[0].entity)
+  return selectedHandles()
     .filter((handle) => offset(handle) <= HANDLE_PX)
     .sort((a, b) => offset(a) - offset(b))[0];
 }
 
 /** Steps round the handles, for those too close together to tap. */
-export function stepHandle(current: Handle | undefined, step: 1 | -1): Handle {
-  const handles = handlesOf(getState().selected[0].entity);
+export function stepHandle(step: 1 | -1): Handle | undefined {
+  const [handles, current] = [selectedHandles(), chosenHandle()];
   const position = handles.findIndex(
     (h) => h.index === current?.index && h.insert === current.insert,
   );
-  const handle = handles[current ? (position + step + handles.length) % handles.length : 0];
+  const handle = handles.at(current ? (position + step) % handles.length : 0);
   chooseHandle(handle);
   return handle;
 }
@@ -81,15 +94,19 @@ async function followersOf({ entity }: Feature, edit: CornerEdit): Promise<Follo
     if (layer.locked) {
       followers.lockedLayers.add(layer.name);
     } else {
-      followers.edits.push(...changeFeature(neighbour, { shape }));
-      followers.count++;
+      const edits = changeFeature(neighbour, { shape });
+      followers.edits.push(...edits);
+      if (edits.length > 0) followers.count++;
     }
   }
   return followers;
 }
 
-/** Moves, inserts or removes a vertex of the selected entity and its neighbours, as one undo step. */
-export async function editHandle(edit: CornerEdit): Promise<boolean> {
+/** Moves, inserts or removes the chosen vertex, in its neighbours too, as one undo step. */
+export async function editHandle(to: CornerEdit['to']): Promise<boolean> {
+  const handle = chosenHandle();
+  if (!handle) return false;
+  const edit = { handle, to };
   const [feature] = getState().selected;
   let followers: Followers | undefined;
   const stored = await pastLocks(async () => {

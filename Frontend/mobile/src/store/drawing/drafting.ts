@@ -35,8 +35,10 @@ async function storeShape(shape: Shape, layerId: string): Promise<void> {
 /** Gives the tool its next input. False where the layer was left locked or hidden. */
 export async function draw(event: DraftEvent): Promise<boolean> {
   const { tool } = getState();
-  if (tool === 'select') return false;
-  const outcome = advanceDraft(storedDraft() ?? { tool, vertices: [] }, event);
+  const draft = storedDraft();
+  // A bounced press of Finish comes after the shape is stored.
+  if (tool === 'select' || (!draft && event.type !== 'vertex')) return false;
+  const outcome = advanceDraft(draft ?? { tool, vertices: [] }, event);
   const layer = selectActiveLayer(useProjectStore.getState()) as Layer;
   if (!(await ensureDrawable(layer.id))) return false;
   setState({ stored: undefined, undoneVertices: [] });

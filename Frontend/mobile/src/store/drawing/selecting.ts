@@ -1,7 +1,7 @@
+import { sameContent, type Feature } from '@cad-gis-field/core/editing';
 import { boundsAround, boundsOfCoords } from '@cad-gis-field/core/geometry';
 import type { Coord } from '@cad-gis-field/core/model';
 import { pickAt, pickInBox, type Pick, type PickedEntity } from '@cad-gis-field/core/picking';
-import { handlesOf } from '@cad-gis-field/core/tools';
 import { i18n } from '@/i18n';
 import { localDatabase, readFeatures } from '@/services/storage';
 import { choose } from '../dialogStore';
@@ -25,25 +25,26 @@ export async function select(ids: string[]): Promise<void> {
 
 export const clearSelection = (): void => setState(AT_REST);
 
+const sameShapes = (a: Feature[], b: Feature[]): boolean =>
+  a.length === b.length &&
+  a.every(({ entity }, index) => sameContent(entity.geometry, b[index].entity.geometry));
+
 /** Reads the selection again after an edit, and lets go of what has gone or been hidden. */
 export async function refreshSelection(): Promise<void> {
-  const { selection, operation } = getState();
+  const { selection, selected: before } = getState();
   if (selection.length === 0) return;
+  const stored = await readFeatures(localDatabase, selection);
+  if (getState().selection !== selection) return;
   const { layers, personal } = useProjectStore.getState();
   const visible = new Set(layers.filter((l) => isLayerVisible(l, personal)).map(({ id }) => id));
-  const stored = await readFeatures(localDatabase, selection);
   const features = stored.filter(({ entity }) => visible.has(entity.layerId));
   if (features.length === 0) return clearSelection();
-  setState({
-    selection: features.map(({ entity }) => entity.id),
-    selected: features.slice(0, SHOWN_FEATURES),
-  });
-  if (operation?.kind !== 'vertices' || !operation.handle) return;
-  const { index, insert } = operation.handle;
-  const handle = handlesOf(features[0].entity).find(
-    (h) => h.index === index && h.insert === insert,
-  );
-  setState({ operation: { kind: 'vertices', handle } });
+  const selected = features.slice(0, SHOWN_FEATURES);
+  setState({ selection: features.map(({ entity }) => entity.id), selected });
+  if (sameShapes(before, selected)) return;
+  // The place that it was picked up by, or the vertex in hand, is no longer there.
+  const editsVertices = getState().operation?.kind === 'vertices';
+  setState({ operation: editsVertices ? { kind: 'vertices' } : undefined, aim: undefined });
 }
 
 export const pickLabel = ({

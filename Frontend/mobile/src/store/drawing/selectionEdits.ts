@@ -4,37 +4,41 @@ import type { Coord } from '@cad-gis-field/core/model';
 import { i18n } from '@/i18n';
 import { localDatabase, readFeatures } from '@/services/storage';
 import { commit } from '../changes';
-import { pastLocks } from '../layerActions';
+import { layerById, pastLocks } from '../layerActions';
 import { showToast } from '../toastStore';
-import { drawnProject, inOrder, useDrawingStore } from './drawingStore';
+import { offerUndo } from '../undo';
+import { drawnProject, useDrawingStore } from './drawingStore';
 import { clearSelection, refreshSelection } from './selecting';
-import { undoLast } from './undoing';
 
 const { getState, setState } = useDrawingStore;
 
 /** One undo step for the whole selection. Says whether it was stored. */
 async function editSelection(editsOf: (feature: Feature) => Edit[]): Promise<boolean> {
   const features = await readFeatures(localDatabase, getState().selection);
-  return pastLocks(() => commit(drawnProject().id, features.flatMap(editsOf)));
+  return (
+    features.length > 0 && pastLocks(() => commit(drawnProject().id, features.flatMap(editsOf)))
+  );
 }
 
 export async function deleteSelection(): Promise<void> {
   const count = getState().selection.length;
   if (!(await editSelection(removeFeature))) return;
   clearSelection();
-  showToast(i18n.t('drawing.select.deleted', { count }), {
-    action: { label: i18n.t('common.undo'), onPress: () => void inOrder(undoLast) },
-  });
+  offerUndo(i18n.t('drawing.select.deleted', { count }));
 }
 
 export async function sendSelectionTo(layerId: string): Promise<void> {
-  if (await editSelection((feature) => changeFeature(feature, { layerId })))
-    await refreshSelection();
+  const count = getState().selection.length;
+  if (!(await editSelection((feature) => changeFeature(feature, { layerId })))) return;
+  await refreshSelection();
+  // On a hidden layer they would otherwise just vanish.
+  showToast(i18n.t('drawing.select.sent', { count, layer: layerById(layerId).name }));
 }
 
 /** Something with one vertex is picked up by it, which saves a tap. */
 export function startMove(): void {
   const { selection, selected } = getState();
+  if (selection.length === 0) return;
   const vertices = selection.length === 1 ? verticesOf(selected[0].entity) : [];
   setState({ operation: { kind: 'move', base: vertices.length === 1 ? vertices[0] : undefined } });
 }

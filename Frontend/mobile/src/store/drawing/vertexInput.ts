@@ -17,9 +17,7 @@ export async function enterVertex(at: Coord): Promise<boolean> {
   const { operation } = getState();
   setState({ lastSnap: undefined });
   if (operation?.kind === 'move') return moveVia(at, operation.base);
-  if (operation?.kind === 'vertices' && operation.handle) {
-    return editHandle({ handle: operation.handle, to: at });
-  }
+  if (operation?.kind === 'vertices') return editHandle(at);
   return drawVertex(at);
 }
 

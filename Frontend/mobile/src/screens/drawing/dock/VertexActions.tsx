@@ -18,7 +18,11 @@ export function VertexActions({ camera, handle }: Props): ReactElement {
   const { t } = useTranslation();
   const shape = useDrawingStore((state) => state.selected[0]?.entity);
   const sharedCorners = useProjectStore((state) => state.personal.sharedCorners);
-  const step = (by: 1 | -1): void => camera.reveal(stepHandle(handle, by).at);
+  const step = (by: 1 | -1): Promise<boolean> =>
+    inOrder(() => {
+      const next = stepHandle(by);
+      if (next) camera.reveal(next.at);
+    });
   return (
     <View className="mb-1 flex-row gap-0.5 rounded-lg bg-field">
       <DockButton
@@ -43,7 +47,7 @@ export function VertexActions({ camera, handle }: Props): ReactElement {
         icon="remove-circle-outline"
         label={t('drawing.vertices.remove')}
         disabled={!handle || !isRemovable(shape, handle)}
-        onPress={() => inOrder(() => handle && editHandle({ handle, to: 'removed' }))}
+        onPress={() => inOrder(() => editHandle('removed'))}
       />
     </View>
   );
