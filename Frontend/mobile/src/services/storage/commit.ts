@@ -1,10 +1,11 @@
 import { ChangeRules, type Edit, type Records, type Table } from '@cad-gis-field/core/editing';
 import { LOCAL_USER, type ImportJob } from '@cad-gis-field/core/model';
-import type { Database, Sql } from './database';
+import type { Database } from './database';
 import { DirtyTiles, selectEntityCounts } from './dirtyTiles';
 import { upsertImportJob } from './importJobs';
 import { upsertPersonalState } from './personalState';
-import { selectById, selectLive, TABLES, upsertRecords } from './recordTables';
+import { selectLive, TABLES } from './recordTables';
+import { RecordWriter } from './recordWriter';
 
 /** What is stored in the same transaction as a change, so that a crash cannot part them. */
 export interface Alongside {
@@ -19,8 +20,7 @@ export type Batches = Iterable<Edit[]> | AsyncIterable<Edit[]>;
 const EDITS_PER_STATEMENT = 2000;
 
 async function storeEdits(
-  sql: Sql,
-  projectId: string,
+  writer: RecordWriter,
   edits: Edit[],
   rules: ChangeRules,
   updatedAt: string,
@@ -28,11 +28,14 @@ async function storeEdits(
   for (const table of Object.keys(TABLES) as Table[]) {
     const ofTable = edits.filter((edit) => edit.table === table);
     if (ofTable.length === 0) continue;
-    const stored = await selectById(
-      sql,
-      table,
-      ofTable.map((edit) => edit.after.id),
-    );
+    // New records need no look-up, as the writer refuses an id that is taken.
+    const allNew = ofTable.every((edit) => !edit.before);
+    const stored = allNew
+      ? []
+      : await writer.stored(
+          table,
+          ofTable.map((edit) => edit.after.id),
+        );
     const current = new Map<string, unknown>(stored.map((record) => [record.id, record]));
     const stamps = table === 'entities' ? { updatedAt, updatedBy: LOCAL_USER } : { updatedAt };
     const records = ofTable.map((edit) => {
@@ -40,7 +43,7 @@ async function storeEdits(
       current.set(edit.after.id, edit.after);
       return { ...edit.after, ...stamps } as Records[Table];
     });
-    await upsertRecords(sql, table, projectId, records);
+    await (allNew ? writer.add(table, records) : writer.replace(table, records));
   }
 }
 
@@ -55,13 +58,15 @@ export function commitChange(
     const updatedAt = new Date().toISOString();
     const rules = new ChangeRules(await selectLive(sql, 'layers', projectId));
     const dirtyTiles = new DirtyTiles();
-    for await (const batch of batches) {
-      for (let start = 0; start < batch.length; start += EDITS_PER_STATEMENT) {
-        const edits = batch.slice(start, start + EDITS_PER_STATEMENT);
-        await storeEdits(sql, projectId, edits, rules, updatedAt);
-        for (const edit of edits) dirtyTiles.note(edit);
+    await RecordWriter.during(sql, projectId, async (writer) => {
+      for await (const batch of batches) {
+        for (let start = 0; start < batch.length; start += EDITS_PER_STATEMENT) {
+          const edits = batch.slice(start, start + EDITS_PER_STATEMENT);
+          await storeEdits(writer, edits, rules, updatedAt);
+          for (const edit of edits) dirtyTiles.note(edit);
+        }
       }
-    }
+    });
     await dirtyTiles.mark(sql, projectId);
     const removesLayers = rules.removedLayerIds.length > 0;
     rules.checkOutcome(removesLayers ? await selectEntityCounts(sql, projectId) : new Map());

@@ -6,7 +6,7 @@ type SqlValue = string | number | null | Uint8Array;
 /** The part of expo-sqlite's connection that works on phones and in the browser alike. */
 export interface Sql {
   execAsync(source: string): Promise<void>;
-  runAsync(source: string, params: SqlValue[]): Promise<unknown>;
+  runAsync(source: string, params: SqlValue[]): Promise<{ changes: number }>;
   getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
 }
 
@@ -40,7 +40,11 @@ async function migrate(sql: Sql): Promise<void> {
     [],
   );
   if (version > MIGRATIONS.length) throw problem('newer');
-  await sql.execAsync('PRAGMA synchronous = FULL; PRAGMA cache_size = -65536');
+  // Large pages mean fewer calls to the file system. The size holds only for a new database.
+  await sql.execAsync(
+    `PRAGMA page_size = 16384; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY;
+     PRAGMA synchronous = FULL`,
+  );
   if (version === MIGRATIONS.length) return;
   await inTransaction(sql, () =>
     sql.execAsync(

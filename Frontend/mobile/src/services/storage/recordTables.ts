@@ -63,26 +63,32 @@ export function selectLive<T extends Table>(
   return selectJson(sql, query, [projectId]);
 }
 
-export async function upsertRecords<T extends Table>(
+/**
+ * A record as a member of a JSON object whose key holds the other columns. Taking those from the
+ * value would make SQLite parse each record twice.
+ */
+export function rowOf<T extends Table>(table: T, record: Records[T]): string {
+  const key = JSON.stringify([record.id, Number(record.deleted), ...TABLES[table].values(record)]);
+  return `${JSON.stringify(key)}:${JSON.stringify(record)}`;
+}
+
+/** Stores what `rowOf` made, and gives how many rows were written. */
+export async function writeRows(
   sql: Sql,
-  table: T,
+  table: Table,
   projectId: string,
-  records: Records[T][],
-): Promise<void> {
-  const { name, columns: searchColumns, values } = TABLES[table];
+  rows: string[],
+  existing: 'keep' | 'replace',
+): Promise<number> {
+  const { name, columns: searchColumns } = TABLES[table];
   const columns = ['id', 'deleted', ...searchColumns];
-  const rows = records.map((record) => [
-    record.id,
-    Number(record.deleted),
-    ...values(record),
-    record,
-  ]);
-  const changed = [...columns.slice(1), 'data'];
-  await sql.runAsync(
+  const changed = [...columns.slice(1), 'data'].map((column) => `${column} = excluded.${column}`);
+  const { changes } = await sql.runAsync(
     `INSERT INTO ${name} (project_id, ${columns.join()}, data)
-     SELECT ?, ${columns.map((_, position) => `value ->> ${position}`).join()}, value -> ${columns.length}
+     SELECT ?, ${columns.map((_, position) => `key ->> ${position}`).join()}, value
      FROM json_each(?) WHERE true
-     ON CONFLICT (id) DO UPDATE SET ${changed.map((column) => `${column} = excluded.${column}`).join()}`,
-    [projectId, JSON.stringify(rows)],
+     ON CONFLICT (id) DO ${existing === 'keep' ? 'NOTHING' : `UPDATE SET ${changed.join()}`}`,
+    [projectId, `{${rows.join()}}`],
   );
+  return changes;
 }

@@ -7,12 +7,7 @@ import {
 import { BoundsMap, Tile } from '@cad-gis-field/core/tiles';
 import { blobs } from './blobs';
 import type { Database } from './database';
-import {
-  countUnpackedEntities,
-  repackTile,
-  selectDirtyTiles,
-  selectTileListings,
-} from './tilePacking';
+import { countUnpackedEntities, repackTiles, selectTileListings } from './tilePacking';
 
 interface Entry {
   id: number;
@@ -24,7 +19,7 @@ interface Entry {
 
 type LayerFilter = (layerId: string) => boolean;
 
-const TILES_PER_TRANSACTION = 12;
+const TILES_PER_TRANSACTION = 24;
 const TILES_PER_READ = 32;
 /** Beyond this, tiles out of view are dropped from memory. */
 const MEMORY_BYTES = 96 * 1024 * 1024;
@@ -101,13 +96,10 @@ export class TileCache {
 
   /** Gives how many entities are still to pack, or undefined where no tile was dirty. */
   private async repackSome(): Promise<number | undefined> {
-    const { repacked, remaining } = await this.database.write(async (sql) => {
-      const results = [];
-      for (const tile of await selectDirtyTiles(sql, this.projectId, TILES_PER_TRANSACTION)) {
-        results.push(await repackTile(sql, this.projectId, tile));
-      }
-      return { repacked: results, remaining: await countUnpackedEntities(sql, this.projectId) };
-    });
+    const { repacked, remaining } = await this.database.write(async (sql) => ({
+      repacked: await repackTiles(sql, this.projectId, TILES_PER_TRANSACTION),
+      remaining: await countUnpackedEntities(sql, this.projectId),
+    }));
     for (const { listing, packed } of repacked) {
       // A tile that was out of memory stays out, so that a large import does not fill it.
       const inUse = this.entries.get(listing.id)?.tile !== undefined;

@@ -2,6 +2,7 @@ import type { Feature } from '@cad-gis-field/core/editing';
 import type { Bounds } from '@cad-gis-field/core/geometry';
 import {
   CELL_COUNT,
+  MAX_TILE_WEIGHT,
   packTile,
   splitRun,
   TILE_FORMAT,
@@ -13,11 +14,12 @@ import { FEATURE_JSON } from './features';
 import { selectJson } from './recordTables';
 
 /** A tile covers its layer's cells from `firstCell` up to the next tile's. */
-export interface DirtyTile {
+interface DirtyTile {
   id: number;
   layerId: string;
   firstCell: number;
   endCell: number;
+  weight: number;
   labelAttribute: string | null;
 }
 
@@ -29,18 +31,26 @@ export interface TileListing {
   bounds: Bounds | null;
 }
 
-const OUTDATED = `project_id = ? AND (format < ${TILE_FORMAT} OR format > ${TILE_FORMAT})`;
-const IN_RUN = 'layer_id = ? AND cell >= ? AND cell < ? AND entities.deleted = 0';
+interface RepackedTile {
+  listing: TileListing;
+  packed?: PackedTile;
+}
 
-export function selectDirtyTiles(sql: Sql, projectId: string, limit: number): Promise<DirtyTile[]> {
+const OUTDATED = `project_id = ? AND (format < ${TILE_FORMAT} OR format > ${TILE_FORMAT})`;
+const inRun = (layerId: string, firstCell: string, endCell: string): string =>
+  `layer_id = ${layerId} AND cell >= ${firstCell} AND cell < ${endCell} AND entities.deleted = 0`;
+
+function selectDirtyTiles(sql: Sql, projectId: string, limit: number): Promise<DirtyTile[]> {
   return sql.getAllAsync(
-    `SELECT id, layer_id AS layerId, first_cell AS firstCell,
+    `SELECT *, (SELECT total(weight) FROM entities
+       WHERE ${inRun('layerId', 'firstCell', 'endCell')}) AS weight
+     FROM (SELECT id, layer_id AS layerId, first_cell AS firstCell,
        coalesce((SELECT min(first_cell) FROM tiles AS later
          WHERE later.layer_id = tiles.layer_id AND later.first_cell > tiles.first_cell),
          ${CELL_COUNT}.0) AS endCell,
        (SELECT data ->> '$.style.labelAttribute' FROM layers WHERE layers.id = layer_id)
          AS labelAttribute
-     FROM tiles WHERE ${OUTDATED} LIMIT ?`,
+     FROM tiles WHERE ${OUTDATED} LIMIT ?)`,
     [projectId, limit],
   );
 }
@@ -64,10 +74,10 @@ export function selectTileListings(sql: Sql, projectId: string): Promise<TileLis
 }
 
 /** Leaves the tile its first piece, adds the others as dirty tiles, and gives its new end. */
-async function splitIfHeavy(sql: Sql, projectId: string, tile: DirtyTile): Promise<number> {
+async function split(sql: Sql, projectId: string, tile: DirtyTile): Promise<number> {
   const [run] = await sql.getAllAsync<{ cells: string | null; weights: string | null }>(
     `SELECT group_concat(cell) AS cells, group_concat(weight) AS weights
-     FROM (SELECT cell, weight FROM entities WHERE ${IN_RUN} ORDER BY cell)`,
+     FROM (SELECT cell, weight FROM entities WHERE ${inRun('?', '?', '?')} ORDER BY cell)`,
     [tile.layerId, tile.firstCell, tile.endCell],
   );
   const numbers = (list: string | null): number[] => JSON.parse(`[${list ?? ''}]`);
@@ -81,33 +91,53 @@ async function splitIfHeavy(sql: Sql, projectId: string, tile: DirtyTile): Promi
   return others[0].firstCell;
 }
 
-/** Packs a tile again from its records, and stores it. */
-export async function repackTile(
+/** The JSON of each tile's features. One query serves all, as each call to SQLite has its price. */
+async function selectFeatureTexts(sql: Sql, tiles: DirtyTile[]): Promise<string[]> {
+  const rows = await sql.getAllAsync<{ joined: string | null }>(
+    `SELECT (SELECT group_concat(data) FROM (${FEATURE_JSON}
+       WHERE ${inRun('run.value ->> 0', 'run.value ->> 1', 'run.value ->> 2')})) AS joined
+     FROM json_each(?) AS run`,
+    [JSON.stringify(tiles.map(({ layerId, firstCell, endCell }) => [layerId, firstCell, endCell]))],
+  );
+  return rows.map(({ joined }) => `[${joined ?? ''}]`);
+}
+
+async function storeContents(sql: Sql, id: number, packed?: PackedTile): Promise<void> {
+  await (packed
+    ? sql.runAsync('REPLACE INTO tile_contents VALUES (?, ?, ?)', [
+        id,
+        packed.geometry,
+        packed.details,
+      ])
+    : sql.runAsync('DELETE FROM tile_contents WHERE id = ?', [id]));
+}
+
+/** Packs up to `limit` dirty tiles again from their records, and stores them. */
+export async function repackTiles(
   sql: Sql,
   projectId: string,
-  tile: DirtyTile,
-): Promise<{ listing: TileListing; packed?: PackedTile }> {
-  const { id, layerId, firstCell, labelAttribute } = tile;
-  const endCell = await splitIfHeavy(sql, projectId, tile);
-  const features = await selectJson<Feature>(sql, `${FEATURE_JSON} WHERE ${IN_RUN}`, [
-    layerId,
-    firstCell,
-    endCell,
-  ]);
-  const packed = features.length > 0 ? packTile(features, labelAttribute ?? undefined) : undefined;
-  const bounds = packed?.bounds ?? null;
-  await sql.runAsync(
-    `UPDATE tiles SET format = ${TILE_FORMAT}, entity_count = ?, bounds = ? WHERE id = ?`,
-    [features.length, JSON.stringify(bounds), id],
-  );
-  if (packed) {
-    await sql.runAsync('REPLACE INTO tile_contents VALUES (?, ?, ?)', [
-      id,
-      packed.geometry,
-      packed.details,
-    ]);
-  } else {
-    await sql.runAsync('DELETE FROM tile_contents WHERE id = ?', [id]);
+  limit: number,
+): Promise<RepackedTile[]> {
+  const tiles = await selectDirtyTiles(sql, projectId, limit);
+  if (tiles.length === 0) return [];
+  for (const tile of tiles) {
+    if (tile.weight > MAX_TILE_WEIGHT) tile.endCell = await split(sql, projectId, tile);
   }
-  return { listing: { id, layerId, entityCount: features.length, bounds }, packed };
+  const texts = await selectFeatureTexts(sql, tiles);
+  const repacked: RepackedTile[] = [];
+  for (const [position, { id, layerId, labelAttribute }] of tiles.entries()) {
+    const features: Feature[] = JSON.parse(texts[position]);
+    const packed =
+      features.length > 0 ? packTile(features, labelAttribute ?? undefined) : undefined;
+    await storeContents(sql, id, packed);
+    const listing = { id, layerId, entityCount: features.length, bounds: packed?.bounds ?? null };
+    repacked.push({ listing, packed });
+  }
+  await sql.runAsync(
+    `UPDATE tiles SET format = ${TILE_FORMAT}, entity_count = listing.value ->> 'entityCount',
+       bounds = listing.value -> 'bounds'
+     FROM json_each(?) AS listing WHERE tiles.id = listing.value ->> 'id'`,
+    [JSON.stringify(repacked.map(({ listing }) => listing))],
+  );
+  return repacked;
 }
