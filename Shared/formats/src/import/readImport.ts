@@ -1,7 +1,7 @@
 import type { ImportFormat } from '@cad-gis-field/core/model';
 import type { ParcelFields } from '@cad-gis-field/core/parcels';
 import type { Problem } from '@cad-gis-field/core/problems';
-import { limitProblem, LIMITS } from '../reader';
+import { limitProblem, LIMITS, readingAhead } from '../reader';
 import type { Answers, ByteSource, Pace } from '../reader';
 import { identify } from './identify';
 import type { AxisSigns } from './orientation';
@@ -37,9 +37,10 @@ export async function readImport(
   pace: Pace,
 ): Promise<Preview> {
   if (file.size > LIMITS.fileBytes) throw limitProblem('fileBytes');
-  const { reader, refusal } = await identify(file);
+  const source = readingAhead(file);
+  const { reader, refusal } = await identify(source);
   if (!reader) throw importProblem(refusal);
-  const reading = await reader.read(file, answers, paceBetween(pace, 0, READING_SHARE));
+  const reading = await reader.read(source, answers, paceBetween(pace, 0, READING_SHARE));
   if (entityCount(reading.layers) > LIMITS.entities) throw limitProblem('entities');
 
   // A reader that raises the axis question has also applied its answer.

@@ -10,6 +10,24 @@ export const sourceOfBytes = (bytes: Uint8Array): ByteSource => ({
   read: async (start, end) => bytes.subarray(start, end),
 });
 
+const BLOCK_BYTES = 2 * 1024 * 1024;
+
+/** Serves small slices from one large read, since every read of a real file has to be waited for. */
+export function readingAhead(source: ByteSource): ByteSource {
+  let block: Uint8Array = new Uint8Array(0);
+  let blockStart = 0;
+  return {
+    size: source.size,
+    async read(start, end) {
+      if (start < blockStart || Math.min(end, source.size) > blockStart + block.length) {
+        block = await source.read(start, Math.max(end, start + BLOCK_BYTES));
+        blockStart = start;
+      }
+      return block.subarray(start - blockStart, end - blockStart);
+    },
+  };
+}
+
 /**
  * Long work awaits this every few milliseconds with the fraction done. The caller may let the
  * screen draw, and cancels the work by throwing.
