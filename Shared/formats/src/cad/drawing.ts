@@ -95,6 +95,8 @@ export interface CadEntity {
   plane?: Transform;
   /** `fill` tints it; `annotation` marks a dimension, leader or table. */
   role?: 'fill' | 'annotation';
+  /** Its parts that the figure lacks, each of which is counted as skipped. */
+  lost?: string[];
 }
 
 export interface CadAttribute {
@@ -110,6 +112,8 @@ export interface CadBlock {
   entities: CadEntity[];
   /** Attributes that every insert of the block has. */
   constants: CadAttribute[];
+  /** Its entities are in another file. */
+  external: boolean;
 }
 
 export interface CadLayer {
@@ -146,6 +150,8 @@ export interface CadDrawing {
   blocks: Map<string, CadBlock>;
   modelSpace: CadEntity[];
   paperSpace: CadEntity[];
+  /** How many inserts CAD shows only in part. They are imported whole. */
+  clippedInserts: number;
 }
 
 /** CAD compares names without regard to case. */

@@ -114,7 +114,10 @@ export class Expansion {
           yield* drawFigure(figure, transform, tolerance, take);
         }
       }
-      if (this.size.entities === addedBefore) this.output.skip(layer, entity.type);
+      const absent = figure?.kind === 'insert' && this.absentBlock(entity, figure);
+      if (absent) this.output.skip(layer, absent);
+      else if (this.size.entities === addedBefore) this.output.skip(layer, entity.type);
+      else if (entity.lost) for (const part of entity.lost) this.output.skip(layer, part);
       if (++this.effort > EFFORT_BETWEEN_PAUSES) yield this.rest();
     }
   }
@@ -123,6 +126,13 @@ export class Expansion {
   private rest(): void {
     this.effort = 0;
     checkSize(this.size);
+  }
+
+  /** How an insert is listed as skipped, where the file lacks what its block draws. */
+  private absentBlock({ type }: CadEntity, figure: InsertFigure): string | undefined {
+    const block = this.blocks.get(nameKey(figure.block));
+    if (!block) return type;
+    return block.external && block.entities.length === 0 ? `XREF ${block.name}` : undefined;
   }
 
   /** Freezing an insert's layer hides all of it, so what would still show moves to that layer. */
@@ -144,10 +154,16 @@ export class Expansion {
       annotation: outer.annotation || entity.role === 'annotation',
     };
     const plane = entity.plane ?? IDENTITY;
+    let inner = block?.entities ?? [];
+    let labelled = [figure.attributes, constants];
     if (attributes.length > 0 && !figure.array && !setting.annotation) {
       const position = transformPoint(compose(outer.transform, plane), figure.position);
-      const point = this.surveyBlocks.pointOf(attributes, block, position);
-      if (point) return this.add(point, entity, layer, setting);
+      const surveyed = this.surveyBlocks.pointOf(attributes, block, position);
+      if (surveyed) {
+        this.add(surveyed.point, entity, layer, setting);
+        if (surveyed.beside.length === 0) return;
+        [inner, labelled] = [surveyed.beside, [[], []]];
+      }
     }
 
     const along = direction(figure.rotation);
@@ -157,7 +173,7 @@ export class Expansion {
     );
     // An array's spacing turns with the insert, but is not scaled.
     const grid = compose(plane, placement([0, 0], [0, 0], [1, 1, 1], along));
-    const [labels, constantLabels] = [figure.attributes, constants].map((list) =>
+    const [labels, constantLabels] = labelled.map((list) =>
       list.flatMap(({ label }) => label ?? []),
     );
     const { columns, rows, columnSpacing, rowSpacing } = figure.array ?? ONE_CELL;
@@ -166,7 +182,7 @@ export class Expansion {
       const offset = transformVector(grid, [column * columnSpacing, row * rowSpacing]);
       const transform = cell ? compose(outer.transform, translation(offset)) : outer.transform;
       const inside = { ...setting, transform: compose(transform, placed) };
-      if (block) yield* this.draw(block.entities, inside);
+      yield* this.draw(inner, inside);
       if (constantLabels.length > 0) yield* this.draw(constantLabels, inside);
       if (labels.length > 0) yield* this.draw(labels, { ...setting, transform });
       if (++this.effort > EFFORT_BETWEEN_PAUSES) yield this.rest();

@@ -32,6 +32,7 @@ const SAMPLE_SHAPES = 5000;
 const BATCH_ENTITIES = 20_000;
 const METRES_PER_DEGREE = 111_700;
 const STEP_MS = 10;
+const CLIP = 'XCLIP boundary (its block comes in whole)';
 
 function* countAll(tally: Tally, entities: CadEntity[], layers: LayerTable): Work {
   for (let index = 0; index < entities.length; index++) {
@@ -114,6 +115,7 @@ export async function readDrawing(
   });
   await paced(countAll(found, drawing.modelSpace, layers));
   await paced(countAll(skipped, drawing.paperSpace, layers));
+  if (drawing.clippedInserts > 0) addToTally(skipped, '0', CLIP, drawing.clippedInserts);
   done = expansion.size;
   // Taken out in batches, so that a town is never held twice over.
   const { modelSpace } = drawing;

@@ -4,11 +4,12 @@ import {
   emptyBounds,
   includeShape,
   isEmptyBounds,
+  samePlace,
 } from '@cad-gis-field/core/geometry';
 import { coordOf, type Coord } from '@cad-gis-field/core/model';
 import { foldText, parseDecimal } from '@cad-gis-field/core/values';
 import type { ReadEntity } from '../reader';
-import type { CadAttribute, CadBlock } from './drawing';
+import type { CadAttribute, CadBlock, CadEntity } from './drawing';
 import { drawFigure } from './shapes';
 import { IDENTITY } from './transform';
 
@@ -55,6 +56,16 @@ function isMark({ entities, base }: CadBlock): boolean {
   return distanceBetween(boundsCentre(bounds), base) <= size / 4;
 }
 
+/** A POINT on the base point is the survey point itself. */
+const apartFromPoint = ({ entities, base }: CadBlock): CadEntity[] =>
+  entities.filter(({ figure }) => figure?.kind !== 'point' || !samePlace(figure.position, base));
+
+export interface SurveyedInsert {
+  point: ReadEntity;
+  /** The block's entities that come in as well, since they may be more than the point's symbol. */
+  beside: CadEntity[];
+}
+
 /** Tells the blocks that stand for survey points by their attributes. */
 export class SurveyBlocks {
   private readonly fields = new Map<string, Field | undefined>();
@@ -68,7 +79,7 @@ export class SurveyBlocks {
     attributes: CadAttribute[],
     block: CadBlock | undefined,
     position: Coord,
-  ): ReadEntity | undefined {
+  ): SurveyedInsert | undefined {
     const values: Partial<Record<Field, string>> = {};
     for (const { tag, value } of attributes) {
       if (!this.fields.has(tag)) this.fields.set(tag, fieldOfTag(tag));
@@ -80,11 +91,14 @@ export class SurveyBlocks {
     if (pointId === undefined) return undefined;
     const { description, code = description } = values;
     const height = this.heightOf(position[2], parseDecimal(values.height ?? ''));
-    return {
+    const point: ReadEntity = {
       type: 'point',
       geometry: { position: coordOf(position[0], position[1], height) },
       point: { pointId, ...(code && { code }), ...(values.code && description && { description }) },
     };
+    // A pile cap with a number is centred too, and it is the corners that get staked out.
+    const isSymbol = values.pointId !== undefined && this.isMark(block);
+    return { point, beside: block && !isSymbol ? apartFromPoint(block) : [] };
   }
 
   /** Survey blocks often lie at 0 with their height in a label, but the label is rounded. */

@@ -58,7 +58,7 @@ export function arc(record: DxfRecord): ArcFigure | undefined {
 export function ellipse(record: DxfRecord): EllipseFigure | undefined {
   const [centre, major] = [record.point(10), record.point(11)];
   if (!centre || !major) return undefined;
-  const normal = planeOf(record.point(210)).z;
+  const normal = planeOf(record.extrusion()).z;
   const minor = scaled(cross(normal, vectorOf(major)), record.number(40) ?? 1);
   const start = toDegrees(record.number(41) ?? 0);
   const sweep = sweepBetween(start, toDegrees(record.number(42) ?? 0)) || 360;

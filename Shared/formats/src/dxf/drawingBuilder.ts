@@ -28,6 +28,7 @@ const INVISIBLE_ATTRIBUTE = 1;
 const CONSTANT_ATTRIBUTE = 2;
 const FROZEN_LAYER = 1;
 const LOCKED_LAYER = 4;
+const EXTERNAL_BLOCK = 4;
 
 function colorOf(record: DxfRecord): Inherited<string> {
   const rgb = record.number(420);
@@ -45,6 +46,7 @@ export class DrawingBuilder {
     blocks: new Map(),
     modelSpace: [],
     paperSpace: [],
+    clippedInserts: 0,
   };
   private readonly lineTypes = new Map<string, LineType>();
   private section: string | undefined;
@@ -70,6 +72,7 @@ export class DrawingBuilder {
     else if (type === 'LTYPE') {
       this.lineTypes.set(nameKey(record.name(2)), lineTypeOfPattern(record.all(49)));
     } else if (type === 'GEODATA') this.drawing.geoData ??= geoDataOf(record);
+    else if (type === 'SPATIAL_FILTER' && record.number(71) !== 0) this.drawing.clippedInserts++;
   }
 
   /** Some programs leave off the end marker, but none stops inside a section or before ENTITIES. */
@@ -123,7 +126,8 @@ export class DrawingBuilder {
     if (record.fault) throw dxfProblem('damaged', { line: record.fault.line });
     const name = record.name(2);
     const key = nameKey(name);
-    this.block = { name, base: record.point(10) ?? [0, 0], entities: [], constants: [] };
+    const external = ((record.number(70) ?? 0) & EXTERNAL_BLOCK) !== 0;
+    this.block = { name, base: record.point(10) ?? [0, 0], entities: [], constants: [], external };
     if (/^[*$]paper_space/.test(key)) this.block.entities = this.drawing.paperSpace;
     else if (/^[*$]model_space$/.test(key)) this.block.entities = this.drawing.modelSpace;
     else this.drawing.blocks.set(key, this.block);
@@ -151,7 +155,16 @@ export class DrawingBuilder {
     const plane = kind?.plane?.(record) ?? IDENTITY;
     // Most entities need only three fields, and a town has half a million of them.
     return color || lineType || plane !== IDENTITY || kind?.role
-      ? { type, layer, figure, color, lineType, plane, role: kind?.role }
+      ? {
+          type,
+          layer,
+          figure,
+          color,
+          lineType,
+          plane,
+          role: kind?.role,
+          lost: kind?.lost?.(record),
+        }
       : { type, layer, figure };
   }
 

@@ -1,15 +1,8 @@
 import type { Coord } from '@cad-gis-field/core/model';
-import {
-  IDENTITY,
-  planeOf,
-  type CadEntity,
-  type Figure,
-  type InsertFigure,
-  type Transform,
-} from '../cad';
+import { planeOf, type CadEntity, type Figure, type InsertFigure, type Transform } from '../cad';
 import { arc, ellipse, face, lightPolyline, line, spline } from './curves';
 import { hatch, hatchPlane } from './hatch';
-import { leader, multileader } from './leaders';
+import { leader, lostOfLeader, lostOfMultileader, multileader } from './leaders';
 import type { DxfRecord } from './record';
 import { angleOf, attributeText, paragraphs, singleLine } from './texts';
 
@@ -18,12 +11,10 @@ export interface EntityKind {
   /** Absent for the types that are written in world coordinates. */
   plane?(record: DxfRecord): Transform;
   role?: CadEntity['role'];
+  lost?(record: DxfRecord): string[];
 }
 
-const plane = (record: DxfRecord): Transform =>
-  record.codes.includes(230) || record.codes.includes(210)
-    ? planeOf([record.number(210) ?? 0, record.number(220) ?? 0, record.number(230) ?? 1])
-    : IDENTITY;
+const plane = (record: DxfRecord): Transform => planeOf(record.extrusion());
 
 function point(record: DxfRecord): Figure | undefined {
   const position = record.point(10);
@@ -63,6 +54,7 @@ const table: EntityKind = {
     blockAt(record, record.point(10) ?? [0, 0], angleOf(record.point(11) ?? [1, 0])),
   role: 'annotation',
 };
+const callout: EntityKind = { figure: multileader, role: 'annotation', lost: lostOfMultileader };
 
 export const ENTITY_KINDS = new Map<string, EntityKind>([
   ['POINT', { figure: point }],
@@ -88,7 +80,7 @@ export const ENTITY_KINDS = new Map<string, EntityKind>([
   ['ARC_DIMENSION', dimension],
   ['LARGE_RADIAL_DIMENSION', dimension],
   ['ACAD_TABLE', table],
-  ['LEADER', { figure: leader, role: 'annotation' }],
-  ['MULTILEADER', { figure: multileader, role: 'annotation' }],
-  ['MLEADER', { figure: multileader, role: 'annotation' }],
+  ['LEADER', { figure: leader, role: 'annotation', lost: lostOfLeader }],
+  ['MULTILEADER', callout],
+  ['MLEADER', callout],
 ]);

@@ -46,6 +46,16 @@ describe('field check 25', () => {
   });
 });
 
+it.each([
+  ['POLYLINE', [vertex([1, 1]), vertex([5, 2])]],
+  ['ELLIPSE', [at(10, 0, 0), at(11, 9, 0), 40, 0.5, 42, 1]],
+  ['HATCH', [91, 1, 92, 2, rectangle(1, 1, 4, 3).map((corner) => at(10, ...corner))]],
+])('mirrors a %s whose extrusion gives only its z', async (type, groups) => {
+  const extruded = (...extrusion) => shapesOf(0, type, extrusion, groups);
+  expect(await extruded(230, -1)).toEqual(await extruded(MIRRORED));
+  expect(await extruded(230, -1)).not.toEqual(await extruded());
+});
+
 describe('lines', () => {
   it('keeps every digit, and a height only where the file has one', async () => {
     const ends = [

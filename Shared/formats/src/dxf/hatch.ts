@@ -76,7 +76,7 @@ export function hatchPlane(record: DxfRecord): Transform {
   const offset = record.type === 'MPOLYGON' ? record.split(76)[0]?.point(11) : undefined;
   const [e, n] = offset ?? [0, 0];
   return compose(
-    planeOf(record.point(210)),
+    planeOf(record.extrusion()),
     e || n || elevation ? translation([e, n, elevation]) : undefined,
   );
 }

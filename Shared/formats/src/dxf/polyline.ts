@@ -29,7 +29,7 @@ export class PolylineBuilder {
   constructor(private readonly header: DxfRecord) {
     this.flags = header.number(70) ?? 0;
     this.isFlat = !(this.flags & (SPATIAL | GRID_MESH | FACE_MESH));
-    this.plane = this.isFlat ? planeOf(header.point(210)) : IDENTITY;
+    this.plane = this.isFlat ? planeOf(header.extrusion()) : IDENTITY;
     this.elevation = this.isFlat ? header.number(30) || header.number(38) : undefined;
   }
 

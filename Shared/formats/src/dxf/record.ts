@@ -36,6 +36,13 @@ export class DxfRecord {
     return z < 0 ? [values[x], values[y]] : [values[x], values[y], values[z]];
   }
 
+  /** The extrusion direction. Some programs write only the parts that differ from (0, 0, 1). */
+  extrusion(): Coord | undefined {
+    const { codes } = this;
+    if (!codes.includes(230) && !codes.includes(210) && !codes.includes(220)) return undefined;
+    return [this.number(210) ?? 0, this.number(220) ?? 0, this.number(230) ?? 1];
+  }
+
   all<Value extends number | string>(...codes: number[]): Value[] {
     return this.values.filter((_, index) => codes.includes(this.codes[index])) as Value[];
   }

@@ -37,7 +37,7 @@ export function singleLine(
 /** An MTEXT. The file places it in the world; this is in its object coordinate system. */
 export function paragraphs(
   record: DxfRecord,
-  extrusion = record.point(210),
+  extrusion = record.extrusion(),
 ): TextFigure | undefined {
   const [position, along] = [record.point(10), record.point(11)];
   if (!position) return undefined;
@@ -58,6 +58,6 @@ export function paragraphs(
 export function attributeText(record: DxfRecord): TextFigure | undefined {
   const [embedded] = record.split(101);
   const own = record.before(101);
-  const lines = embedded && paragraphs(embedded, own.point(210));
+  const lines = embedded && paragraphs(embedded, own.extrusion());
   return lines?.text ? lines : singleLine(own);
 }

@@ -5,6 +5,15 @@ import { convert } from './convert';
 import type { KmlElement } from './element';
 
 const SINGLE = new Set(['Point', 'LineString', 'LinearRing', 'Polygon', 'Track', 'Model']);
+/** All but the first two are KML 2.0's. */
+const GROUPS = new Set([
+  'MultiGeometry',
+  'MultiTrack',
+  'GeometryCollection',
+  'MultiPoint',
+  'MultiLineString',
+  'MultiPolygon',
+]);
 const NUMBER = String.raw`[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][+-]?\d+)?`;
 const BAD_TUPLE = new RegExp(String.raw`\s(?!${NUMBER},${NUMBER}(?:,${NUMBER})?,?(?:\s|$))\S`);
 
@@ -31,8 +40,8 @@ function convertTrack(track: KmlElement): Geometry | null {
 }
 
 function convertSimple(element: KmlElement): Geometry | null {
-  const list = element.child('coordinates');
-  return list && mendCoordinates(list, element.tagName === 'Point')
+  const [list, another] = element.children.filter(({ tagName }) => tagName === 'coordinates');
+  return list && !another && mendCoordinates(list, element.tagName === 'Point')
     ? convert(element).geometry
     : null;
 }
@@ -54,6 +63,17 @@ function dropAltitudes(coordinates: unknown[]): void {
   else for (const inner of coordinates) dropAltitudes(inner as unknown[]);
 }
 
+/**
+ * The placemarks that an element is or holds. Older Google Earth names a placemark after its
+ * schema, so whatever has a geometry is one.
+ */
+export function placemarksIn(element: KmlElement): KmlElement[] {
+  const isPlacemark =
+    element.tagName === 'Placemark' ||
+    element.children.some(({ tagName }) => SINGLE.has(tagName) || GROUPS.has(tagName));
+  return isPlacemark ? [element] : element.children.flatMap(placemarksIn);
+}
+
 /** The shapes of a placemark, and the type of each part of it that cannot be used. */
 export function shapesOfPlacemark(placemark: KmlElement): { shapes: Shape[]; lost: string[] } {
   const geometries: Geometry[] = [];
@@ -62,7 +82,7 @@ export function shapesOfPlacemark(placemark: KmlElement): { shapes: Shape[]; los
   function add(parent: KmlElement, inheritedMode: string): void {
     for (const element of parent.children) {
       const { tagName } = element;
-      const isGroup = tagName === 'MultiGeometry' || tagName === 'MultiTrack';
+      const isGroup = GROUPS.has(tagName);
       if (!isGroup && !SINGLE.has(tagName)) continue;
       const mode = element.textOf('altitudeMode') || inheritedMode;
       if (isGroup) {

@@ -34,6 +34,24 @@ describe('structure', () => {
     expect(reading.skipped).toEqual({ Site: { Placemark: 1, GroundOverlay: 1, NetworkLink: 1 } });
   });
 
+  it('finds placemarks named after a schema or inside an unknown element, and older groups', async () => {
+    const older = `<GeometryCollection>${line('9,48 9.1,48')}</GeometryCollection>`;
+    const reading = await read(
+      kml(
+        `<S_pegs><name>7</name>${point()}</S_pegs><folder>${PIN}</folder>${placemark(point() + older)}`,
+      ),
+    );
+    const entities = entitiesOf(reading);
+    expect(entities.map(({ type }) => type)).toEqual(['point', 'point', 'point', 'polyline']);
+    expect(entities[0].attributes).toEqual({ name: '7' });
+    expect(reading.found['']).toEqual({ Placemark: 3 });
+  });
+
+  it('skips a line with two lists of coordinates, and does not cut it short', async () => {
+    const twice = line('9,48 9.1,48</coordinates><coordinates>9.2,48 9.3,48');
+    expect((await read(kml(PIN + placemark(twice)))).skipped['']).toEqual({ Placemark: 1 });
+  });
+
   it('reads prefixed elements, and slips that move nothing', async () => {
     const plain = kml(placemark(`<name>A&nbsp;1</name><!-- <Placemark> -- x -->${point()}`));
     const file = `\n${plain.replace(/<(\/?)(?=[a-zA-Z])/g, '<$1k:')}`;

@@ -2,6 +2,7 @@ import type { Answers, ByteSource, Pace, Question, Reader } from '../reader';
 import { headText, readText } from '../text';
 import { DocumentParser, type Folder } from './documentParser';
 import type { KmlElement } from './element';
+import { placemarksIn } from './geometry';
 import { isZip, readKmz, type KmzDocument } from './kmz';
 import { Placemarks } from './placemarks';
 import { Styles } from './styles';
@@ -12,6 +13,7 @@ const NOT_DRAWN = new Set([
   'ScreenOverlay',
   'PhotoOverlay',
   'NetworkLink',
+  'NetworkLinkControl',
   'Tour',
 ]);
 
@@ -44,10 +46,10 @@ async function readDocument(
   const root: Folder = { name: isLayer ? name.replace(/^.*\/|\.kml$/gi, '') : '', visible: true };
   const parser = new DocumentParser(root, (element, folder) => {
     const { tagName } = element;
-    if (tagName === 'Placemark') placemarks.add(element, folder, styles);
-    else if (STYLES.has(tagName)) styles.define(element);
-    else if (NOT_DRAWN.has(tagName) && !isLinkInside(element, names))
-      placemarks.skip(element, folder);
+    if (STYLES.has(tagName)) styles.define(element);
+    else if (!NOT_DRAWN.has(tagName)) {
+      for (const placemark of placemarksIn(element)) placemarks.add(placemark, folder, styles);
+    } else if (!isLinkInside(element, names)) placemarks.skip(element, folder);
   });
   const declared = declaredEncoding(await source.read(0, 200));
   const options = { declared, answers, pace, sliceBytes: SLICE_BYTES };
