@@ -3,15 +3,16 @@ import type { Project } from '@cad-gis-field/core/model';
 import { publicFields } from '@cad-gis-field/core/parcelSearch';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { z } from 'zod';
 import {
   attributeRows,
   AttributesEditor,
   attributesField,
-  Button,
   DetailRow,
   FormModal,
+  IconButton,
+  Text,
   useSavingForm,
 } from '@/components';
 import { commit } from '@/store/changes';
@@ -46,8 +47,8 @@ export function ParcelAttributes(props: { project: Project; feature: Feature }):
     ([, value]) => value.trim() !== '' && value !== feature.parcel?.parcelNumber,
   );
   return (
-    <>
-      <ScrollView contentContainerClassName="gap-1.5 px-4 py-2.5">
+    <View className="flex-1 flex-row">
+      <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="gap-1.5 px-4 py-2.5">
         {rows.map(([name]) => (
           <DetailRow
             key={name}
@@ -55,14 +56,16 @@ export function ParcelAttributes(props: { project: Project; feature: Feature }):
             value={shown.get(name) ?? t('parcelPanel.privateValue')}
           />
         ))}
-        <Button
-          variant="quiet"
-          icon="create-outline"
-          label={t('parcelPanel.edit')}
-          onPress={() => setEdited(feature)}
-        />
+        {rows.length === 0 && <Text className="text-ink-soft">{t('common.attributes.none')}</Text>}
       </ScrollView>
+      <IconButton
+        className="mr-4 mt-2.5"
+        variant="tinted"
+        icon="create-outline"
+        label={t('parcelPanel.edit')}
+        onPress={() => setEdited(feature)}
+      />
       {edited && <AttributesSheet feature={edited} onClose={() => setEdited(undefined)} />}
-    </>
+    </View>
   );
 }
