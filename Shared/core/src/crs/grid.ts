@@ -25,7 +25,7 @@ export function createGrid(epsg: number, units?: Units): Grid {
   };
 }
 
-const NAMED_UNITS: [metres: number, name: string][] = [
+export const NAMED_UNITS: [metres: number, name: string][] = [
   [1, 'm'],
   [1.0000135965, 'GL m'],
   [INTERNATIONAL_FOOT_M, 'ft'],

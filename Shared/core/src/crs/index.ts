@@ -1,7 +1,14 @@
 export { boxCovers, type Place } from './area';
 export { type CrsAxis, type CrsEntry, type CrsKind, findCrs, requireCrs } from './catalogue';
 export { type Converter, converterInto, locateIn, type SourceData } from './converter';
-export { createGrid, INTERNATIONAL_FOOT_M, ownUnitsOf, unitName, US_SURVEY_FOOT_M } from './grid';
+export {
+  createGrid,
+  INTERNATIONAL_FOOT_M,
+  NAMED_UNITS,
+  ownUnitsOf,
+  unitName,
+  US_SURVEY_FOOT_M,
+} from './grid';
 export { type Projector, projectorFor } from './projector';
 export { searchCrs } from './search';
 export { proposeShift, shiftsAt, withShiftFor } from './shifts';

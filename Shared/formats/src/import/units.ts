@@ -17,7 +17,9 @@ export const sizeOfUnit = (unit: DrawingUnit, crs: CrsEntry | undefined): number
 
 /**
  * A file that just says "feet" means the system's own foot. The two differ by two parts in a
- * million, which is a metre on a state plane.
+ * million, which is a metre on a state plane. So too with "metres" and Namibia's legal metre.
  */
-export const statedUnitIn = (crs: CrsEntry | undefined, stated: number): number =>
-  stated === DRAWING_UNITS.ft && crs?.unit.includes('foot') ? crs.unitSize : stated;
+export const statedUnitIn = (crs: CrsEntry | undefined, stated: number): number => {
+  if (stated === DRAWING_UNITS.m) return sizeOfUnit('m', crs);
+  return stated === DRAWING_UNITS.ft && crs?.unit.includes('foot') ? crs.unitSize : stated;
+};

@@ -57,6 +57,10 @@ export function pointsCsv(
     heading,
     (point) => formatExact(valueOf(point)),
   ]);
+  // A phone's ellipsoidal height must not pass for a level: they differ by tens of metres.
+  const systemOf = ({ heightSystem = 'unstated' }: PointRecord): string =>
+    heightSystem === 'unstated' ? '' : heightSystem;
+  const systems: Column<PointRecord>[] = points.some(systemOf) ? [['Height system', systemOf]] : [];
   return writeCsv<PointRecord>(
     points,
     [
@@ -66,6 +70,7 @@ export function pointsCsv(
       ['Code', (point) => point.code],
       ['Description', (point) => point.description],
       ...gridColumns(grid),
+      ...systems,
     ],
     pace,
   );

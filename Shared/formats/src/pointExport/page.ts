@@ -18,6 +18,8 @@ interface Heading {
 }
 
 export interface PageWording extends Heading {
+  /** Explains the mark on ellipsoidal heights, on a page that has any. */
+  ellipsoidalNote: string;
   headings: Record<'pointId' | 'code' | 'e' | 'n' | 'h' | 'description', string>;
 }
 
@@ -63,10 +65,13 @@ function tablePage<Row>(rows: Row[], columns: Column<Row>[], { title, notes }: H
 const fixedOrBlank = (value: number | undefined): string =>
   value === undefined ? '' : formatFixed(value);
 
+const MARK = '* ';
+const markOf = (point: PointRecord): string => (point.heightSystem === 'ellipsoidal' ? MARK : '');
+
 /** The coordinate table as an HTML page, to be printed to PDF. */
 export function pointsPage(points: PointRecord[], wording: PageWording): string {
   if (points.length > PDF_POINT_LIMIT) throw problem('tooLong', { limit: PDF_POINT_LIMIT });
-  const { headings } = wording;
+  const { title, notes, ellipsoidalNote, headings } = wording;
   return tablePage<PointRecord>(
     points,
     [
@@ -74,10 +79,10 @@ export function pointsPage(points: PointRecord[], wording: PageWording): string 
       [headings.code, (point) => point.code],
       [headings.e, (point) => formatFixed(point.e), 'figures'],
       [headings.n, (point) => formatFixed(point.n), 'figures'],
-      [headings.h, (point) => fixedOrBlank(point.h), 'figures'],
+      [headings.h, (point) => markOf(point) + fixedOrBlank(point.h), 'figures'],
       [headings.description, (point) => point.description],
     ],
-    wording,
+    { title, notes: points.some(markOf) ? [...notes, MARK + ellipsoidalNote] : notes },
   );
 }
 

@@ -79,6 +79,13 @@ describe('points as a page', () => {
     expect(page.split('&#60;b&#62;A &#38; B&#60;/b&#62;')).toHaveLength(7);
   });
 
+  test('marks ellipsoidal heights, and explains the mark only then', () => {
+    const wording = { title: '', notes: [], ellipsoidalNote: 'Ellipsoid', headings };
+    const points = [point({ h: 101 }), point({ h: 148, heightSystem: 'ellipsoidal' })];
+    expect(pointsPage(points, wording)).toMatch(/>\* Ellipsoid<.*>101\.000<.*>\* 148\.000</s);
+    expect(pointsPage(points.slice(0, 1), wording)).not.toContain('Ellipsoid');
+  });
+
   test('refuses more points than a phone can lay out', () => {
     const print = (count) =>
       pointsPage(Array(count).fill(point()), { title: '', notes: [], headings });

@@ -16,6 +16,8 @@ const TEXTS = [
 ];
 const HEIGHTS = [0, undefined, -0.35, 101.123456789, undefined];
 
+const HEIGHT_SYSTEMS = [undefined, undefined, 'sea-level', 'ellipsoidal', undefined];
+
 const SITES = [
   [32633, undefined, 500000, 5000000],
   [32633, 'ft', 1640419, 16404199],
@@ -34,7 +36,7 @@ test.each(CASES)(
   async (form, epsg, units, east, north) => {
     const grid = createGrid(epsg, units);
     const points = TEXTS.map(([pointId, code, description], index) => ({
-      ...{ pointId, code, description },
+      ...{ pointId, code, description, heightSystem: HEIGHT_SYSTEMS[index] },
       ...{ e: east + index / 3, n: north + index * 1.5, h: HEIGHTS[index] },
     }));
     const bytes = new TextEncoder().encode(await pointsCsv(points, grid, form, pace));
@@ -44,6 +46,7 @@ test.each(CASES)(
     expect(asks).toEqual([]);
     const read = layers.flatMap((layer) => layer.entities);
     expect(read.map(({ point }) => [point.pointId, point.code, point.description])).toEqual(TEXTS);
+    expect(read.map(({ point }) => point.heightSystem)).toEqual(HEIGHT_SYSTEMS);
     expect(read.map(({ geometry }) => converter.convert(geometry.position))).toEqual(
       points.map(({ e, n, h }) => coordOf(e, n, h)),
     );

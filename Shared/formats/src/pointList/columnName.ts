@@ -1,3 +1,4 @@
+import { INTERNATIONAL_FOOT_M, NAMED_UNITS } from '@cad-gis-field/core/crs';
 import type { HeightSystem } from '@cad-gis-field/core/model';
 import { foldText } from '@cad-gis-field/core/values';
 import type { AngleForm, DrawingUnit } from '../reader';
@@ -9,7 +10,8 @@ export interface ColumnName {
   /** Every word is known, as in "Grid easting (m)" but not in "Tree height". */
   exact: boolean;
   unit?: DrawingUnit;
-
+  /** The length of the foot, where the name says which: "Intl ft", "Clarke ft". */
+  footM?: number;
   heightSystem?: HeightSystem;
   angles?: AngleForm;
   /** It counts southwards or westwards. */
@@ -19,7 +21,7 @@ export interface ColumnName {
 const KNOWN = [
   ...[...words.KINDS, ...words.UNITS].map(([, set]) => set),
   words.US_FOOT,
-
+  words.INTERNATIONAL_FOOT,
   words.DECIMAL_DEGREES,
   words.PACKED_DEGREES,
   words.ELLIPSOIDAL,
@@ -34,6 +36,13 @@ function wordsOf(name: string): string[] {
     .replace(/u\.s\./i, 'us ')
     .replace(/°/g, ' ° ');
   return foldText(spaced).match(/[a-z°α-ωа-я]+/g) ?? [];
+}
+
+function footNamed(all: string[]): number | undefined {
+  if (all.some((word) => words.INTERNATIONAL_FOOT.has(word))) return INTERNATIONAL_FOOT_M;
+  return NAMED_UNITS.find(
+    ([, name]) => name.endsWith(' ft') && all.includes(wordsOf(name)[0]),
+  )?.[0];
 }
 
 export function readColumnName(name: string): ColumnName {
@@ -53,7 +62,7 @@ export function readColumnName(name: string): ColumnName {
     kind: name === 'D' ? 'code' : kind,
     exact: all.every((word) => KNOWN.some((set) => set.has(word))),
     unit,
-
+    footM: unit === 'ft' ? footNamed(all) : undefined,
     heightSystem: has(words.ELLIPSOIDAL)
       ? 'ellipsoidal'
       : has(words.SEA_LEVEL)

@@ -1,6 +1,7 @@
 import { DRAWING_UNITS, type Answers, type DrawingUnit, type Question } from '../reader';
 import { parseAngle, unpackAngle } from './angles';
 import { filledCells, isNoHeight } from './cells';
+import type { ColumnName } from './columnName';
 import type { Layout } from './layout';
 import { faultOfText, numberStyleOf, readNumber, unitOfNumber } from './numbers';
 import type { RowFault } from './problems';
@@ -24,8 +25,10 @@ export function coordinatesOf(layout: Layout, answers: Answers): Coordinates {
     const index = roles.indexOf(role);
     const cells = filledCells(rows, index);
     const written = unitOfNumber(cells[0] ?? '');
-    const unit = names[index]?.unit ?? written ?? layout.system.unit;
-    return { cells, written, unit, sign: names[index]?.reversed ? -1 : 1 };
+    const elsewhere = written ? { unit: written } : layout.units[role === 'h' ? 'height' : 'grid'];
+    const { unit, footM }: Partial<ColumnName> =
+      (names[index]?.unit ? names[index] : elsewhere) ?? {};
+    return { cells, written, unit, footM, sign: names[index]?.reversed ? -1 : 1 };
   });
   const style = numberStyleOf([...e.cells, ...n.cells, ...h.cells], separator);
 
@@ -47,14 +50,21 @@ export function coordinatesOf(layout: Layout, answers: Answers): Coordinates {
   // Heights in feet beside unnamed coordinates may or may not share their unit.
   const open = stated ? stated !== (n.unit ?? stated) : (h.unit ?? 'm') !== 'm';
   const value = unit ?? (open ? h.unit : undefined);
+  const footM = answers.units ? undefined : (e.footM ?? n.footM);
+  // A plain "ft" names no unit exactly: it is the foot of whichever system is chosen.
+  const anyFoot = value === 'ft' && !answers.units && !footM;
   return {
     horizontal(cell, axis) {
       const value = readNumber(cell, style, e.written ?? stated);
       return typeof value === 'number' ? value * (axis === 'e' ? e : n).sign : value;
     },
     height: heightIn(value),
-    metresPerUnit: value && DRAWING_UNITS[value],
-    question: () => ({ topic: 'units', value, settled: !open || answers.units !== undefined }),
+    metresPerUnit: footM ?? (value && DRAWING_UNITS[value]),
+    question: () => ({
+      topic: 'units',
+      value: anyFoot ? undefined : value,
+      settled: !open || answers.units !== undefined,
+    }),
   };
 }
 

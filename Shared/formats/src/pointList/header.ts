@@ -1,5 +1,5 @@
 import { holdsTwoValues, isFineValue, isValue } from './cells';
-import { readColumnName, regroupNames } from './columnName';
+import { readColumnName, regroupNames, type ColumnName } from './columnName';
 import { namesCoordinates } from './namedColumns';
 import { isComment, SPACES, type Row } from './row';
 
@@ -60,10 +60,30 @@ export function findUnknownHeader(sample: Row[], separator: string): Header | un
     : undefined;
 }
 
+const titlesOf = (sample: Row[]): Row[] =>
+  sample.slice(0, Math.max(0, sample.findIndex(isDataRow)));
+
+const UNIT_TITLE =
+  /(?:^\W*|[,;|\t]\s*| {2})(?:([a-z]+) )?(?:units?|einheit|unités?|unidad(?:es)?)\s*[:=,;\t]\W*([^,;|\t]+)/gi;
+const UNIT_OF = {
+  grid: /^(|coordinates?|linear|distance|length|horizontal|grid|project|job)$/i,
+  height: /^(vertical|height|elevation)$/i,
+};
+
+/** The unit that a title row states, as in "Units: US survey feet" or "Vertical unit, m". */
+export function statedUnit(sample: Row[], of: keyof typeof UNIT_OF): ColumnName | undefined {
+  return titlesOf(sample)
+    .flatMap(({ text }) => [...text.matchAll(UNIT_TITLE)])
+    .filter(([, subject = '']) => UNIT_OF[of].test(subject))
+    .map(([, , value]) => readColumnName(value))
+    .find(({ unit, kind }) => unit && !kind);
+}
+
 /** The one EPSG code that the title rows or the header state. */
 export function statedEpsg(sample: Row[]): number | null {
-  const titles = sample.slice(0, Math.max(0, sample.findIndex(isDataRow)));
-  const stated = titles.flatMap(({ text }) => [...text.matchAll(/EPSG\W{0,3}(\d{4,5})\b/gi)]);
+  const stated = titlesOf(sample).flatMap(({ text }) => [
+    ...text.matchAll(/EPSG\W{0,3}(\d{4,5})\b/gi),
+  ]);
   const codes = new Set(stated.map(([, code]) => Number(code)));
   return codes.size === 1 ? [...codes][0] : null;
 }

@@ -45,7 +45,8 @@ export const KINDS = Object.entries(KIND_WORDS).map(
 
 export const UNITS: [DrawingUnit, Set<string>][] = [
   ['ftUS', setOf('usft ftus sft usfeet usf')],
-  ['ft', setOf('ft ift feet foot')],
+  ['ft', setOf('ft ift feet foot pies pieds fuß')],
+  ['yd', setOf('yd yds yard yards')],
   ['mm', setOf('mm')],
   ['cm', setOf('cm')],
   ['km', setOf('km')],
@@ -53,6 +54,7 @@ export const UNITS: [DrawingUnit, Set<string>][] = [
 ];
 
 export const US_FOOT = setOf('us survey');
+export const INTERNATIONAL_FOOT = setOf('ift int intl international');
 
 export const DECIMAL_DEGREES = setOf('dec decimal decimals dd deg degree degrees dezimal °');
 export const PACKED_DEGREES = setOf('dms mmss mmsss mmssss mmsssss ddmmss packed gms');
@@ -75,7 +77,7 @@ export const SUMMARY =
 export const NEUTRAL = setOf(`grid local global utm gk mga eov rd lambert wgs etrs nad gda itrf epsg
   coord coords coordinate coordinates koordinate koordinat koordinatı koord coordonnée coordenada
   coordinata координата value wert değer position pos above mean of the in de du del do da der über
-  int intl international feature field full raw geographic geografische geodetic gps gnss ü s w d south west`);
+  clarke sears gold coast indian feature field full raw geographic geografische geodetic gps gnss ü s w d south west`);
 
 /** Words of a column that only resembles a coordinate: an error, an offset, another place. */
 export const NOT_A_COORDINATE = setOf(`rms rmse sigma σ sd std stdev stddev sdev dev deviation error

@@ -4,7 +4,7 @@ import { isMarkedAngle, parseAngle } from './angles';
 import { filledCells, isValue, median, shareOf, sizesOf } from './cells';
 import { readColumnName, type ColumnName } from './columnName';
 import { guessColumns } from './guessedColumns';
-import { findHeader, findUnknownHeader, isDataRow, type Header } from './header';
+import { findHeader, findUnknownHeader, isDataRow, statedUnit, type Header } from './header';
 import { chooseNamedColumns, nameOtherColumns, type ColumnChoice } from './namedColumns';
 import { glanceAtNumber } from './numbers';
 import { listProblem } from './problems';
@@ -20,6 +20,8 @@ export interface Layout {
   names: ColumnName[];
   geographic: boolean;
   system: SystemColumns;
+  /** What a title or a column of units says, for columns whose own names do not. */
+  units: Record<'grid' | 'height', ColumnName | undefined>;
   /** The cells of the sample's rows that hold both coordinates. */
   rows: string[][];
   questions: Question[];
@@ -137,10 +139,13 @@ export function layoutOf(sample: Row[], options: TableOptions, answers: Answers)
   [roles[first], roles[second]] = axes === 'en' ? ['e', 'n'] : ['n', 'e'];
 
   const sampleRows = (rows.length > 0 ? rows : data).slice(0, SHOWN_ROWS);
+  const settled = sure && (!options.regrouped || (header ?? answers.columns) !== undefined);
   const questions: Question[] = [
-    { topic: 'columns', value: roles, header: header?.names, sampleRows, settled: sure },
+    { topic: 'columns', value: roles, header: header?.names, sampleRows, settled },
     { topic: 'axes', value: axes, settled: known !== undefined },
   ];
-  const system = systemColumnsOf(header?.names ?? [], rows);
-  return { separator, header, roles, names, geographic, system, rows, questions };
+  const system = systemColumnsOf(header?.names ?? [], roles, rows);
+  const grid = system.unit ?? statedUnit(sample, 'grid');
+  const units = { grid, height: statedUnit(sample, 'height') ?? grid };
+  return { separator, header, roles, names, geographic, system, units, rows, questions };
 }

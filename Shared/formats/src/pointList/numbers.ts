@@ -104,7 +104,8 @@ export function readNumber(
   const { whole, fraction, exponent = '0', decimalMark, groupMark } = written;
   if (written.unit && written.unit !== unit) return 'unit';
   if (Number(exponent) > fraction.length) return 'rounded';
-  if (groupMark === '.' && !decimalMark && style[','] !== 'decimal') return 'ambiguous';
+  const pointsMayGroup = style[','] === 'decimal' && style['.'] !== 'decimal';
+  if (groupMark === '.' && !decimalMark && !pointsMayGroup) return 'ambiguous';
   const meaning = written.eitherWay ? style[decimalMark as Mark] : 'decimal';
   if (meaning === 'unknown') return 'ambiguous';
   const value = Number(`${whole}${meaning === 'decimal' ? '.' : ''}${fraction}e${exponent}`);

@@ -17,13 +17,14 @@ import { listProblem, reasonFor, type RowFault } from './problems';
 import { isComment, SAMPLE_ROWS, type Row, type TableOptions } from './row';
 import { rowReaderFor } from './rowReader';
 import { angleJoinerFor } from './spreadAngles';
+import { numberJoinerFor } from './spreadNumbers';
 import { refuseMixedZones } from './zones';
 
 const SHOWN_CHARACTERS = 200;
 
 /** Interprets rows of cells as points. A sample of the first rows decides how. */
 export class PointTable {
-  private readonly joinAngles: ((row: Row) => Row) | undefined;
+  private readonly joinCells: ((row: Row) => Row) | undefined;
   private readonly layout: Layout;
   private readonly coordinates: Coordinates;
   private readonly readCells: (cells: string[]) => ReadEntity | RowFault;
@@ -38,10 +39,11 @@ export class PointTable {
 
   /** The sample's rows are only looked at: `add` them too. */
   constructor(sample: Row[], options: TableOptions, answers: Answers) {
-    this.joinAngles = angleJoinerFor(sample);
+    const joinNumbers = numberJoinerFor(sample, options.separator);
+    this.joinCells = joinNumbers ?? angleJoinerFor(sample);
     this.layout = layoutOf(
-      this.joinAngles ? sample.map(this.joinAngles) : sample,
-      options,
+      this.joinCells ? sample.map(this.joinCells) : sample,
+      { ...options, regrouped: joinNumbers !== undefined },
       answers,
     );
     this.coordinates = coordinatesOf(this.layout, answers);
@@ -58,7 +60,7 @@ export class PointTable {
   }
 
   add(given: Row): void {
-    const row = this.joinAngles ? this.joinAngles(given) : given;
+    const row = this.joinCells ? this.joinCells(given) : given;
     const headerLine = this.layout.header?.line ?? 0;
     if (row.line === headerLine) return;
     const first = row.cells[0][0];

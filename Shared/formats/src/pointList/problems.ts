@@ -19,6 +19,8 @@ const ROW_FAULTS = {
     'A number may have been split at a decimal comma or a thousands separator.',
   shifted: 'The coordinates are not in the same columns as in the other rows.',
   placeholder: 'These are placeholder values, not a measured position.',
+  swapped: 'The easting and northing seem to have changed places.',
+  cutShort: 'A coordinate has fewer digits than in the other rows, so it seems cut short.',
   summary: 'This row seems to sum up the others.',
   brackets: 'A number is in brackets, which may or may not mean that it is negative.',
   commented: 'This row is marked as a comment.',

@@ -12,6 +12,8 @@ export interface TableOptions {
   separator: string;
   /** Column names that the format implies. */
   header?: string[];
+  /** Numbers that the separator had split at their thousands were put together again. */
+  regrouped?: boolean;
 }
 
 export const SPACES = ' ';

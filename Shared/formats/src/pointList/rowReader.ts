@@ -6,6 +6,8 @@ import type { Coordinates } from './coordinates';
 import type { Layout } from './layout';
 import type { RowFault } from './problems';
 import { SPACES } from './row';
+import { strayFinderFor } from './strayPoints';
+import { heightSystemOf } from './systemColumns';
 
 const PLACEHOLDER = /^(-?[01]|-?9{3,})([.,](0*|9+))?$/;
 const REPEATS_OF_A_PLACEHOLDER = 3;
@@ -24,7 +26,7 @@ function attributeColumns({ header, roles, system }: Layout): [number, string][]
   return roles.flatMap((role, index): [number, string][] => {
     const name = header?.names[index] || (role === 'zone' ? 'Zone' : '');
     if (!name || (role !== 'skip' && role !== 'zone')) return [];
-    if (index === system.crsAt || index === system.unitAt) return [];
+    if ([system.crsAt, system.unitAt, system.heightSystemAt].includes(index)) return [];
     const unique = taken.has(name) ? `${name} ${index + 1}` : name;
     taken.add(unique);
     return [[index, unique]];
@@ -43,8 +45,8 @@ export function rowReaderFor(
     roles.flatMap((other, index) => (other === role ? [index] : []));
   const [ids, codes, descriptions] = (['id', 'code', 'description'] as const).map(columnsOf);
   const attributes = attributeColumns(layout);
-  const heightSystem = layout.names[h]?.heightSystem;
-  const { unitAt } = layout.system;
+  const namedSystem = layout.names[h]?.heightSystem;
+  const { unitAt, heightSystemAt } = layout.system;
   const [unit] = filledCells(layout.rows, unitAt);
   const last = roles.length - 1;
   const width = layout.header ? layout.roles.length : roles.length;
@@ -54,6 +56,15 @@ export function rowReaderFor(
   const isPlaceholder = (cells: string[]): boolean =>
     cells[e] === cells[n] && (cells[h] ?? cells[e]) === cells[e] && PLACEHOLDER.test(cells[e]);
   const hasPlaceholders = layout.rows.filter(isPlaceholder).length >= REPEATS_OF_A_PLACEHOLDER;
+  const strayFault = strayFinderFor(
+    (layout.geographic ? [] : layout.rows).flatMap((cells): [number, number][] => {
+      const [east, north] = [
+        coordinates.horizontal(cells[e], 'e'),
+        coordinates.horizontal(cells[n], 'n'),
+      ];
+      return typeof east === 'number' && typeof north === 'number' ? [[east, north]] : [];
+    }),
+  );
 
   function textOf(cells: string[], columns: number[]): string {
     if (columns.length === 1) return plainText(cells[columns[0]] ?? '');
@@ -89,12 +100,15 @@ export function rowReaderFor(
     const height = h < 0 ? undefined : coordinates.height(cells[h] ?? '');
     if (typeof height === 'string') return height;
     if (hasPlaceholders && isPlaceholder(cells)) return 'placeholder';
+    const stray = strayFault(east, north);
+    if (stray) return stray;
 
     const point: ReadEntity['point'] = {
       pointId: textOf(cells, ids) || undefined,
       code: textOf(cells, codes),
       description: textOf(cells, descriptions),
     };
+    const heightSystem = heightSystemAt < 0 ? namedSystem : heightSystemOf(cells[heightSystemAt]);
     if (heightSystem && height !== undefined) point.heightSystem = heightSystem;
     const entity: ReadEntity = {
       type: 'point',

@@ -41,10 +41,11 @@ describe('bad rows', () => {
     ]);
   });
 
-  it('lists repeated placeholders, but keeps one origin', async () => {
+  it('lists repeated placeholders, but keeps the origin of a local grid', async () => {
+    const local = '1,44.828,14.298,4.215,A\n'.repeat(3);
     const origin = '9,0.000,0.000,0.000,A\n';
-    expect((await readList(good + origin)).badRows).toEqual([]);
-    expect((await readList(good + origin.repeat(3))).badRows).toHaveLength(3);
+    expect((await readList(local + origin)).badRows).toEqual([]);
+    expect((await readList(local + origin.repeat(3))).badRows).toHaveLength(3);
   });
 
   it.each([
