@@ -44,6 +44,7 @@ test('a system is found by country, and names its foot', async ({ page }) => {
 
   const unit = page.getByRole('combobox', { name: 'Unit' });
   await expect(unit.locator('option:checked')).toHaveText('US survey foot (US ft)');
+  await expectAccessible(page);
   await chooseCrs(page, 32633);
   await expect(unit).toHaveValue('m');
   await unit.selectOption({ label: 'International foot (ft)' });
@@ -86,8 +87,9 @@ test('a project is renamed, given attributes, found by them and deleted', async 
 test('settings survive a restart, and the unit is offered to a new project', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('combobox', { name: 'Unit for new projects' }).selectOption('ft');
   await page.getByRole('radio', { name: '0.02 m' }).click();
+  await page.getByRole('combobox', { name: 'Unit for new projects' }).selectOption('ft');
+  await expect(page.getByRole('radio', { name: '0.10 ft' })).toBeVisible();
   await expectAccessible(page);
 
   await page.reload();
@@ -95,7 +97,9 @@ test('settings survive a restart, and the unit is offered to a new project', asy
   await expect(page.getByText('0.020 m (0.066 ft)')).toBeVisible();
   await page.getByRole('tab', { name: 'Projects' }).click();
   await startProject(page, 'Create');
+  await chooseCrs(page, 32633);
   await expect(page.getByRole('combobox', { name: 'Unit', exact: true })).toHaveValue('ft');
+  await expect(page.getByText('own unit is the metre')).toBeVisible();
 });
 
 test.describe('in Raleigh', () => {

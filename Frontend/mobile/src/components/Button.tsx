@@ -29,6 +29,8 @@ interface Props {
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
+  /** Ignores presses and looks as usual: for a button that has just appeared under a finger. */
+  resting?: boolean;
   accessibilityLabel?: string;
   className?: string;
 }
@@ -41,6 +43,7 @@ export function Button({
   large,
   disabled,
   busy,
+  resting,
   accessibilityLabel,
   className,
 }: Props): ReactElement {
@@ -49,8 +52,8 @@ export function Button({
     <Pressable
       role="button"
       aria-label={accessibilityLabel ?? label}
-      aria-busy={busy}
-      disabled={disabled || busy}
+      aria-busy={busy || resting}
+      disabled={disabled || busy || resting}
       onPress={() => onPress()}
       className={classes(
         'flex-row items-center justify-center gap-2 rounded-lg px-4 py-1',

@@ -3,9 +3,11 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { takeFix } from '@/store/takeFix';
 import { showProblem } from '@/store/toastStore';
+import { useResting } from './useResting';
 
 export interface FixAction {
   press: () => void;
+  /** While storing and a moment after, so that a double tap stores once. */
   busy: boolean;
 }
 
@@ -15,6 +17,8 @@ export interface FixAction {
  */
 export function useStoreFix(store: (position: Position) => Promise<unknown> | void): FixAction {
   const [busy, setBusy] = useState(false);
+  const [storedCount, setStoredCount] = useState(0);
+  const resting = useResting(storedCount) && storedCount > 0;
   // State is too slow to stop the second tap of a double tap.
   const running = useRef(false);
 
@@ -23,11 +27,12 @@ export function useStoreFix(store: (position: Position) => Promise<unknown> | vo
     if (!position) return;
     setBusy(true);
     await store(position);
+    setStoredCount((count) => count + 1);
     notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
   }
 
   function press(): void {
-    if (running.current) return;
+    if (running.current || resting) return;
     running.current = true;
     run()
       .catch(showProblem)
@@ -37,5 +42,5 @@ export function useStoreFix(store: (position: Position) => Promise<unknown> | vo
       });
   }
 
-  return { press, busy };
+  return { press, busy: busy || resting };
 }

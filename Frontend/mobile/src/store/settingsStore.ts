@@ -4,13 +4,13 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 export interface Settings {
-  /** The default for new projects. */
-  units: Units;
+  /** The default for new projects. `own` is the unit of the project's coordinate system. */
+  units: Units | 'own';
   /** How near a stakeout target counts as on it. */
   toleranceM: number;
 }
 
-export const DEFAULT_SETTINGS: Settings = { units: 'm', toleranceM: 0.05 };
+export const DEFAULT_SETTINGS: Settings = { units: 'own', toleranceM: 0.05 };
 
 export const useSettingsStore = create<Settings>()(
   persist(() => DEFAULT_SETTINGS, {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-/** Waits for the button with this accessible name, and presses it. */
+/** Waits for the button with this accessible name to be ready, and presses it. */
 export async function press(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
+  const button = await screen.findByRole('button', { name, busy: false });
   await act(async () => void fireEvent.press(button));
 }
 

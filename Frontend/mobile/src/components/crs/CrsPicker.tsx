@@ -24,12 +24,14 @@ export function CrsPicker({ value, onChange, label, error }: Props): ReactElemen
   const title = label ?? t('crs.label');
   const entry = value === undefined ? undefined : findCrs(value);
   const shown = entry?.name ?? t('crs.choose');
+  const detail =
+    entry && t('crs.detail', { epsg: entry.epsg, unit: entry.unit, area: entry.areaName });
 
   return (
     <Field label={title} error={error}>
       <Pressable
         role="button"
-        aria-label={`${title}: ${shown}`}
+        aria-label={[`${title}: ${shown}`, detail].filter(Boolean).join(' ')}
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);
@@ -42,9 +44,9 @@ export function CrsPicker({ value, onChange, label, error }: Props): ReactElemen
         <Icon name="globe-outline" size={22} color={colors.primary.deep} />
         <View className="flex-1">
           <Text className={entry ? 'font-semibold' : 'text-ink-soft'}>{shown}</Text>
-          {entry && (
+          {detail && (
             <Text numberOfLines={2} className="text-sm text-ink-soft">
-              {t('crs.detail', { epsg: entry.epsg, unit: entry.unit, area: entry.areaName })}
+              {detail}
             </Text>
           )}
         </View>

@@ -93,6 +93,7 @@ export const points = {
     resultsFile: 'stakeout',
     working: 'Preparing the file… {{percent}}%',
     system: '{{name}} (EPSG:{{epsg}}). Unit: {{unit}}.',
+    ellipsoidal: 'Height above the ellipsoid, not above sea level.',
     scope: 'Points: {{shown, number}} of {{total, number}}. Exported {{time}}.',
   },
 } as const;

@@ -45,6 +45,8 @@ test('Measure here stores the next ID, the last code and the observation', async
   await standAt([E + 1, N + 2], { altitude: 312.45, altitudeAccuracy: 1 });
   await press('Measure here');
   await screen.findByText('Point P10 stored, ±0.02 m');
+  // The second tap of a double tap finds it so.
+  expect(screen.getByRole('button', { name: 'Measure here' })).toBeDisabled();
   await press('Measure here');
   await screen.findByText('Point P11 stored, ±0.02 m');
 

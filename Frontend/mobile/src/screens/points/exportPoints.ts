@@ -61,6 +61,7 @@ function exportPdf({ project, points, shown }: Contents): Promise<void> {
         time: dateTimeText(new Date()),
       }),
     ],
+    ellipsoidalNote: t('points.export.ellipsoidal'),
     headings: t('points.columns', { returnObjects: true }),
   });
   return sharePdf(fileNameOf(project, 'points', 'pdf'), page);

@@ -1,6 +1,6 @@
 import { createGrid, ownUnitsOf } from '@cad-gis-field/core/crs';
 import { unitsSchema } from '@cad-gis-field/core/model';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -23,7 +23,10 @@ const schema = z.object({
 
 export function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>): ReactElement {
   const { t } = useTranslation();
-  const defaults = { name: '', epsg: undefined, units: useSettingsStore.getState().units };
+  const preferred = useSettingsStore((settings) => settings.units);
+  // A unit that the user chose, here or in Settings, outlasts the choice of a system.
+  const [unitChosen, setUnitChosen] = useState(preferred !== 'own');
+  const defaults = { name: '', epsg: undefined, units: preferred === 'own' ? 'm' : preferred };
   const { control, saving } = useSavingForm(schema, defaults, async ({ name, epsg, units }) => {
     const projectId = await createProject(
       name,
@@ -63,13 +66,16 @@ export function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>): Rea
             error={epsg.fieldState.error?.message}
             onChange={(entry) => {
               epsg.field.onChange(entry.epsg);
-              units.field.onChange(ownUnitsOf(entry));
+              if (!unitChosen) units.field.onChange(ownUnitsOf(entry));
             }}
           />
           <ProjectUnitField
             epsg={epsg.field.value}
             value={units.field.value}
-            onChange={units.field.onChange}
+            onChange={(chosen) => {
+              setUnitChosen(true);
+              units.field.onChange(chosen);
+            }}
           />
         </Card>
         <Text className="px-4 text-sm text-ink-soft">{t('projects.new.fixed')}</Text>

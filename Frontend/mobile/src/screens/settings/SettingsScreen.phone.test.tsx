@@ -12,7 +12,7 @@ test('field check 21: the default tolerance is 0.05 m, or 0.164 ft', async () =>
   renderScreen('Settings');
   await screen.findByText('0.050 m (0.164 ft)');
   await act(async () => fireEvent.press(screen.getByRole('radio', { name: '0.02 m' })));
-  expect(await stored()).toEqual({ units: 'm', toleranceM: 0.02 });
+  expect(await stored()).toEqual({ units: 'own', toleranceM: 0.02 });
 });
 
 test('a tolerance typed in feet is kept in metres, and must be positive', async () => {

@@ -1,4 +1,5 @@
 import { INTERNATIONAL_FOOT_M } from '@cad-gis-field/core/crs';
+import type { Units } from '@cad-gis-field/core/model';
 import { formatFixed } from '@cad-gis-field/core/values';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +8,14 @@ import { saveSettings, useSettingsStore } from '@/store/settingsStore';
 import { showProblem } from '@/store/toastStore';
 import { ToleranceSheet } from './ToleranceSheet';
 
-const USUAL_M = [0.01, 0.02, 0.05, 0.1];
+const USUAL = { m: [0.01, 0.02, 0.05, 0.1], ft: [0.03, 0.05, 0.1, 0.2] };
 
-export function ToleranceSection(): ReactElement {
+/** In `projectUnits` where a project is being worked in, and else in the unit of Settings. */
+export function ToleranceSection({ projectUnits }: { projectUnits?: Units }): ReactElement {
   const { t } = useTranslation();
-  const toleranceM = useSettingsStore((settings) => settings.toleranceM);
+  const { toleranceM, units: preferred } = useSettingsStore();
+  const units = projectUnits ?? (preferred === 'ft' ? 'ft' : 'm');
+  const metresPerUnit = units === 'ft' ? INTERNATIONAL_FOOT_M : 1;
   const [typing, setTyping] = useState(false);
 
   return (
@@ -25,9 +29,9 @@ export function ToleranceSection(): ReactElement {
       />
       <Segmented
         label={t('settings.tolerance.label')}
-        options={USUAL_M.map((value) => ({
-          value,
-          label: t('settings.tolerance.metres', { value: formatFixed(value, 2) }),
+        options={USUAL[units].map((value) => ({
+          value: value * metresPerUnit,
+          label: t('settings.tolerance.choice', { value: formatFixed(value, 2), unit: units }),
         }))}
         value={toleranceM}
         onChange={(chosen) => saveSettings({ toleranceM: chosen }).catch(showProblem)}
@@ -39,7 +43,9 @@ export function ToleranceSection(): ReactElement {
         onPress={() => setTyping(true)}
       />
       <Text className="text-sm text-ink-soft">{t('settings.tolerance.explanation')}</Text>
-      {typing && <ToleranceSheet onClose={() => setTyping(false)} />}
+      {typing && (
+        <ToleranceSheet unit={{ units, metresPerUnit }} onClose={() => setTyping(false)} />
+      )}
     </DetailSection>
   );
 }

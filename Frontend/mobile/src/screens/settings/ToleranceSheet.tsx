@@ -1,4 +1,4 @@
-import { INTERNATIONAL_FOOT_M } from '@cad-gis-field/core/crs';
+import type { Grid } from '@cad-gis-field/core/model';
 import { decimalField, formatFixed } from '@cad-gis-field/core/values';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +13,16 @@ const schema = z.object({
   }),
 });
 
-/** Typed in the unit of Settings, and kept in metres. */
-export function ToleranceSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface Props {
+  unit: Pick<Grid, 'units' | 'metresPerUnit'>;
+  onClose: () => void;
+}
+
+/** Typed in the given unit, and kept in metres. */
+export function ToleranceSheet({ unit, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { units, toleranceM } = useSettingsStore();
-  const metresPerUnit = units === 'ft' ? INTERNATIONAL_FOOT_M : 1;
+  const { toleranceM } = useSettingsStore();
+  const { units, metresPerUnit } = unit;
   const shown = formatFixed(toleranceM / metresPerUnit);
 
   const { control, saving } = useSavingForm(schema, { tolerance: shown }, async ({ tolerance }) => {

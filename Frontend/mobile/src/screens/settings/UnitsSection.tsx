@@ -13,7 +13,7 @@ export function UnitsSection(): ReactElement {
       <Select
         label={t('settings.units.label')}
         hint={t('settings.units.hint')}
-        options={unitsSchema.options.map((value) => ({
+        options={(['own', ...unitsSchema.options] as const).map((value) => ({
           value,
           label: t(`settings.units.${value}`),
         }))}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button, Icon, Text } from '@/components';
+import { useResting } from '@/hooks/useResting';
 import type { FixAction } from '@/hooks/useStoreFix';
 import { classes } from '@/theme/classes';
 import type { LiveGuidance } from './useGuidance';
@@ -59,6 +60,8 @@ export function StakeoutDock(props: Props): ReactElement {
   const { store, canStore, onChoose, points, index, guidance } = props;
   const { t } = useTranslation();
   const { close = false, verdict = 'away' } = guidance ?? {};
+  // "Next" and "Stake out" stand where Store then appears, and a result cannot be undone.
+  const resting = useResting(points[index].id);
   const named = t('stakeout.storePoint', { pointId: points[index].pointId });
   return (
     <View className="flex-row gap-2">
@@ -71,6 +74,7 @@ export function StakeoutDock(props: Props): ReactElement {
         accessibilityLabel={named}
         disabled={!canStore}
         busy={store.busy}
+        resting={resting}
         onPress={store.press}
       />
       {!close && <Step way="following" to={points[index + 1]} onChoose={onChoose} />}
@@ -96,6 +100,7 @@ export function StoredDock(props: DockProps & { next?: PointRecord }): ReactElem
       <Button
         large
         className="flex-1"
+        resting={store.busy}
         icon={next ? 'flag' : 'checkmark-done'}
         label={next ? t('stakeout.next', { pointId: next.pointId }) : t('common.done')}
         onPress={() => (next ? onChoose(next) : navigation.goBack())}

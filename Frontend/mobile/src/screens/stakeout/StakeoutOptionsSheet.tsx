@@ -33,7 +33,7 @@ export function StakeoutOptionsSheet({ grid, target, onClose }: Props): ReactEle
         />
         <Text className="text-sm text-ink-soft">{t('stakeout.arrow.hint')}</Text>
       </DetailSection>
-      <ToleranceSection />
+      <ToleranceSection projectUnits={grid.units} />
     </Sheet>
   );
 }

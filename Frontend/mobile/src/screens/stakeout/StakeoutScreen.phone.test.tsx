@@ -1,5 +1,5 @@
 import { createGrid, withShiftFor } from '@cad-gis-field/core/crs';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { magvar } from 'magvar';
 import { AppState, Linking } from 'react-native';
@@ -65,6 +65,23 @@ test('stores the deviation, leaves the design point, and offers the next', async
   expect((await readPoints(localDatabase, projectId))[0]).toMatchObject({ e: E, n: N });
   await press('Next: 1043');
   await screen.findByRole('heading', { name: 'Stake out 1043' });
+});
+
+test('a double tap neither skips the result nor stores the next point from here', async () => {
+  const { results } = await openStakeout();
+  const tapAgain = async (name) => {
+    await pass(250);
+    await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  };
+  await standAt([E, N]);
+  await press('Store 1042');
+  await screen.findByText('Stored 0.000 m off');
+  await tapAgain('Next: 1043');
+  screen.getByRole('heading', { name: 'Stake out 1042' });
+  await press('Next: 1043');
+  await tapAgain('Store 1043');
+  await pass(1000);
+  expect(await results()).toHaveLength(1);
 });
 
 test('field check 2: the close view says go east 0.30, whatever the compass does', async () => {
@@ -148,6 +165,10 @@ test('field check 21: works in US feet, and keeps and shows the datum shift', as
   screen.getByText('On point, unconfirmed');
   await screen.findByText('Datum shift: NAD83 to WGS 84 (1), ±13.2 US ft');
   expect((await readRecord(localDatabase, 'projects', projectId)).shift).toEqual(grid.shift);
+
+  await press('Stakeout options');
+  await press('Type another tolerance');
+  await screen.findByDisplayValue('0.164');
 });
 
 test('denied location disables it, links to settings, and recovers on return', async () => {
