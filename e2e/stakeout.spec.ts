@@ -99,7 +99,8 @@ test('field check 6: a poor fix asks first, and the one at the press is stored',
   await standAt(page, E + 0.02, N, { accuracy: 5.01 });
   await expect(text(page, /^Accuracy is worse than 5 m/)).toBeVisible();
   await expect(text(page, 'On point, unconfirmed')).toBeVisible();
-  await button(page, 'Store 1').click();
+  // A double tap must not dismiss the question that it raises.
+  await button(page, 'Store 1').click({ clickCount: 2, delay: 60 });
   await standAt(page, E + 3.02, N);
   await expect(text(page, '3.02 m')).toBeVisible();
   await button(page, 'Store anyway').click();

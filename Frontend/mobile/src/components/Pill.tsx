@@ -42,8 +42,8 @@ export function Pill({ label, tone = 'info', icon, large, className }: Props): R
     >
       {icon && <Icon name={icon} size={large ? 18 : 14} color={ink} />}
       <Text
-        numberOfLines={1}
-        className={classes('shrink font-semibold', large ? 'text-sm' : 'text-xs')}
+        numberOfLines={large ? 2 : 1}
+        className={classes('shrink font-semibold', large ? 'text-sm leading-4' : 'text-xs')}
         style={{ color: ink }}
       >
         {label}

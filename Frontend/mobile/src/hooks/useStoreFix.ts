@@ -18,7 +18,7 @@ export interface FixAction {
 export function useStoreFix(store: (position: Position) => Promise<unknown> | void): FixAction {
   const [busy, setBusy] = useState(false);
   const [storedCount, setStoredCount] = useState(0);
-  const resting = useResting(storedCount) && storedCount > 0;
+  const resting = useResting(storedCount || undefined);
   // State is too slow to stop the second tap of a double tap.
   const running = useRef(false);
 

@@ -1,6 +1,6 @@
 export const stakeout = {
   title: 'Stake out {{pointId}}',
-  place: '{{number}} of {{total}}',
+  place: '{{number, number}} of {{total, number}}',
   choose: 'Choose a point',
   noTarget: 'Which point is to be staked out?',
   search: 'Search by ID, code or description',

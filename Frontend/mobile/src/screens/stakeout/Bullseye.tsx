@@ -14,6 +14,8 @@ import type { LiveGuidance } from './useGuidance';
 const TRAIL_LENGTH = 5;
 /** Room for the compass points, in dp. */
 const MARGIN = 21;
+/** A narrower ring has no room for its figure, in dp. */
+const LABELLED_RING = 28;
 
 type Offset = Pick<LiveGuidance, 'dE' | 'dN'>;
 
@@ -88,14 +90,16 @@ export function Bullseye({ grid, guidance, size }: Props): ReactElement {
         </G>
       </Svg>
       <CompassPoints inset={0} />
-      <Text
-        figures
-        allowFontScaling={false}
-        className="absolute text-xs text-ink-soft"
-        style={{ left: middle + ring * 2 + 3, top: middle + 2 }}
-      >
-        {formatFixed(spacing * 2, 2)}
-      </Text>
+      {ring >= LABELLED_RING && (
+        <Text
+          figures
+          allowFontScaling={false}
+          className="absolute text-xs text-ink-soft"
+          style={{ left: middle + ring * 2 + 3, top: middle + 2 }}
+        >
+          {formatFixed(spacing * 2, 2)}
+        </Text>
+      )}
       <View className="absolute inset-x-0 items-center" style={{ top: middle + ring * 2 + 4 }}>
         <Text allowFontScaling={false} className="bg-tray px-1 text-xs font-bold text-success-deep">
           {t('stakeout.tolerance', {

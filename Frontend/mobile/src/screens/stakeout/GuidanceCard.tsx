@@ -56,10 +56,15 @@ export function GuidanceCard({ grid, guidance }: Props): ReactElement {
 
   return (
     <Card className="grow p-0">
-      <View className="z-10 flex-row flex-wrap items-center justify-between gap-x-2 px-3 pt-1">
+      <View className="z-10 flex-row items-center justify-between gap-x-2 px-3 pt-1">
         <AccuracyPill />
         {verdict !== 'away' && (
-          <Pill large {...VERDICT_LOOKS[verdict]} label={t(`stakeout.verdicts.${verdict}`)} />
+          <Pill
+            large
+            className="shrink"
+            {...VERDICT_LOOKS[verdict]}
+            label={t(`stakeout.verdicts.${verdict}`)}
+          />
         )}
         {!close && <FollowingSwitch following={heading !== undefined} />}
       </View>

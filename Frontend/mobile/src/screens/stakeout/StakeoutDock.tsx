@@ -94,7 +94,7 @@ export function StoredDock(props: DockProps & { next?: PointRecord }): ReactElem
         className="w-24 px-2"
         label={t('stakeout.storeAgain')}
         disabled={!canStore}
-        busy={store.busy}
+        resting={store.busy}
         onPress={store.press}
       />
       <Button
