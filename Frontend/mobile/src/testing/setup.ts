@@ -36,6 +36,12 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The whole app runs here, on a real database and real timers, so updates come at any moment and
+// tests wait for what shows. React is told not to expect every update inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 // Each test starts as a fresh install.
 afterEach(async () => {
   const { localDatabase, readProjectSummaries } = require('@/services/storage');
