@@ -19,7 +19,10 @@ export const snapOf = (mode: SnapKind, { run, coord }: Omit<Candidate, 'distance
 export function midpointsIn(near: Surroundings): Candidate[] {
   const found: Candidate[] = [];
   for (const { run, edge } of near.edges()) {
-    if (isCircle(edge)) continue;
+    const { from, to, arc } = edge;
+    const offE = (from[0] + to[0]) / 2 - near.at[0];
+    const offN = (from[1] + to[1]) / 2 - near.at[1];
+    if (arc ? isCircle(edge) : offE * offE + offN * offN > 2 * near.radius ** 2) continue;
     const coord = pointAlong(edge, 0.5);
     const distance = distanceBetween(coord, near.at);
     if (distance <= near.radius) found.push({ run, coord, distance });
@@ -27,10 +30,14 @@ export function midpointsIn(near: Surroundings): Candidate[] {
   return found;
 }
 
-export const nearestPointsIn = (near: Surroundings): Candidate[] =>
-  near
-    .edges()
+/** On the nearest edge, and on any that may be its copy. */
+export function nearestPointsIn(near: Surroundings): Candidate[] {
+  const edges = near.edges();
+  const least = edges.reduce((so, { distance }) => (distance < so ? distance : so), Infinity);
+  return edges
+    .filter(({ distance }) => distance <= least + SAME_CORNER)
     .map(({ run, edge, distance }) => ({ run, coord: nearestOnEdge(edge, near.at), distance }));
+}
 
 const rankOf = ({ run, coord }: Candidate): number =>
   (run.tile.arrays.kinds[run.entity] === KIND.point ? 2 : 0) + (coord.length === 3 ? 1 : 0);

@@ -1,7 +1,6 @@
 import Flatbush from 'flatbush';
 import {
   boundsOfEdge,
-  boundsOverlap,
   distanceBetween,
   distanceToEdge,
   intersectEdges,
@@ -29,14 +28,30 @@ const endsAt = ({ from, to }: Edge, place: Coord): boolean =>
 
 const follows = (a: Edge, b: Edge): boolean => samePlace(a.to, b.from);
 
+/** Whether the straight edge `b` keeps clear of the line through `a`, on one side of it. */
+function keepsClear(a: Edge, b: Edge): boolean {
+  const e = a.from[0];
+  const n = a.from[1];
+  const dE = a.to[0] - e;
+  const dN = a.to[1] - n;
+  const start = dE * (b.from[1] - n) - dN * (b.from[0] - e);
+  const end = dE * (b.to[1] - n) - dN * (b.to[0] - e);
+  const margin = ON_EDGE * ON_EDGE * (dE * dE + dN * dN);
+  return start * end > 0 && start * start > margin && end * end > margin;
+}
+
+const NONE: Coord[] = [];
+
 /** A line's own bend is an endpoint, and no crossing. */
 function crossingsOf(a: NearEdge, b: NearEdge): Coord[] {
   const oneLine = a.run.path === b.run.path && a.run.tile === b.run.tile;
-  if (!oneLine) return intersectEdges(a.edge, b.edge).points;
-  // Most pairs are straight neighbours, which can meet nowhere else.
-  const straight = !a.edge.arc && !b.edge.arc;
-  if (straight && (follows(a.edge, b.edge) || follows(b.edge, a.edge))) return [];
+  if (!a.edge.arc && !b.edge.arc) {
+    // Most pairs are neighbours, which can meet nowhere else, or pass each other by.
+    if (oneLine && (follows(a.edge, b.edge) || follows(b.edge, a.edge))) return NONE;
+    if (keepsClear(a.edge, b.edge)) return NONE;
+  }
   const { points } = intersectEdges(a.edge, b.edge);
+  if (!oneLine) return points;
   return points.filter((place) => !endsAt(a.edge, place) || !endsAt(b.edge, place));
 }
 
@@ -48,8 +63,13 @@ function partnersAmong(edges: NearEdge[]): (edge: number) => number[] {
     const box = boundsOfEdge(edges[edge].edge);
     if (edge < FEW_EDGES) {
       const partners: number[] = [];
-      for (let other = 0; other < edge; other++) {
-        if (boundsOverlap(boxes[other], box)) partners.push(other);
+      const west = box[0];
+      const east = box[2];
+      for (let i = 0; i < edge; i++) {
+        const other = boxes[i];
+        if (other[0] <= east && other[2] >= west && other[1] <= box[3] && other[3] >= box[1]) {
+          partners.push(i);
+        }
       }
       boxes.push(box);
       return partners;

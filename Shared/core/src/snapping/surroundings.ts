@@ -14,7 +14,9 @@ import { draftTiles } from './draft';
 import type { SnapQuery } from './snap';
 
 const FIRST_RADIUS = 5;
-const GROWTH = 2;
+/** Crossings lie further apart than corners do. */
+const FIRST_RADIUS_WITHOUT_ENDS = 10;
+const GROWTH = 1.5;
 
 const isCopyOf = (a: Coord, b: Coord): boolean => distanceBetween(a, b) <= SAME_CORNER;
 
@@ -35,9 +37,12 @@ export class Surroundings {
   private next?: Surroundings;
 
   static of(query: SnapQuery, at: Coord, limit: number): Surroundings {
-    const { tiles, draft } = query;
+    const { draft, settings } = query;
+    const wantsMarks = settings.modes.endpoint;
+    const tiles = query.tiles.filter((tile) => tile.hasEdges || (wantsMarks && tile.hasMarks));
     const all = draft?.length ? tiles.concat(draftTiles(draft)) : tiles;
-    return new Surroundings(all, at, Math.min(FIRST_RADIUS, limit), limit, query);
+    const first = wantsMarks ? FIRST_RADIUS : FIRST_RADIUS_WITHOUT_ENDS;
+    return new Surroundings(all, at, Math.min(first, limit), limit, query);
   }
 
   private constructor(
@@ -61,7 +66,9 @@ export class Surroundings {
     if (!this.nearEdges) {
       const { dragged, staysPut } = this.drag;
       const near = edgesNear(this.runs, this.at, this.radius);
-      this.nearEdges = dragged ? near.filter((edge) => !hangsOn(edge, dragged) || staysPut?.(edge.run)) : near;
+      this.nearEdges = dragged
+        ? near.filter((edge) => !hangsOn(edge, dragged) || staysPut?.(edge.run))
+        : near;
     }
     return this.nearEdges;
   }

@@ -64,11 +64,16 @@ export function searchLattice(lattice: Lattice, tile: Bounds, area: Bounds): num
   if (listed.length === 0) return undefined;
   const side = Math.sqrt(firstListed.length - 1) | 0;
   const steps = stepsOf(area, tile);
-  const firstColumn = (steps[0] * side) >> 16;
-  const endColumn = ((steps[2] * side) >> 16) + 1;
+  const west = steps[0];
+  const south = steps[1];
+  const east = steps[2];
+  const north = steps[3];
+  const firstColumn = (west * side) >> 16;
+  const endColumn = ((east * side) >> 16) + 1;
+  const lastRow = (north * side) >> 16;
   const found: number[] = [];
   let read = 0;
-  for (let row = (steps[1] * side) >> 16; row <= (steps[3] * side) >> 16; row++) {
+  for (let row = (south * side) >> 16; row <= lastRow; row++) {
     const start = firstListed[row * side + firstColumn];
     const end = firstListed[row * side + endColumn];
     if ((read += end - start) > MAX_READ) return undefined;
@@ -76,10 +81,10 @@ export function searchLattice(lattice: Lattice, tile: Bounds, area: Bounds): num
       const entity = listed[i];
       const at = 4 * entity;
       const touches =
-        boxes[at] <= steps[2] &&
-        boxes[at + 1] <= steps[3] &&
-        boxes[at + 2] >= steps[0] &&
-        boxes[at + 3] >= steps[1];
+        boxes[at] <= east &&
+        boxes[at + 1] <= north &&
+        boxes[at + 2] >= west &&
+        boxes[at + 3] >= south;
       if (touches && !found.includes(entity)) found.push(entity);
     }
   }

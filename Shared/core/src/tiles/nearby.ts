@@ -1,4 +1,4 @@
-import { distanceToEdge, edgeOf, edgeOfCircle, type Edge } from '../geometry';
+import { distanceBetween, distanceToEdge, edgeOf, edgeOfCircle, type Edge } from '../geometry';
 import type { Coord } from '../model';
 import { KIND } from './layout';
 import { bulgeReach, type Run } from './runs';
@@ -44,16 +44,16 @@ export function edgesNear(runs: Run[], at: Coord, radius: number): NearEdge[] {
   const found: NearEdge[] = [];
   const e = at[0];
   const n = at[1];
-  const consider = (run: Run, edge: Edge): void => {
-    const distance = distanceToEdge(edge, at);
-    if (distance <= radius) found.push({ run, edge, distance });
-  };
+  const limit = radius * radius;
   for (let i = 0; i < runs.length; i++) {
     const run = runs[i];
     const { tile, entity, path, start, end } = run;
     const { coords, bulges, kinds, sizes, firstVertex } = tile.arrays;
     if (kinds[entity] === KIND.circle) {
-      consider(run, edgeOfCircle(tile.coordAt(start), sizes[entity]));
+      const centre = tile.coordAt(start);
+      const distance = Math.abs(distanceBetween(centre, at) - sizes[entity]);
+      if (distance <= radius)
+        found.push({ run, edge: edgeOfCircle(centre, sizes[entity]), distance });
       continue;
     }
     const last = firstVertex[path + 1] - 1;
@@ -65,15 +65,25 @@ export function edgesNear(runs: Run[], at: Coord, radius: number): NearEdge[] {
       const next = vertex < last ? vertex + 1 : firstVertex[path];
       const e1 = coords[2 * next] - e;
       const n1 = coords[2 * next + 1] - n;
+      const dE = e1 - e0;
+      const dN = n1 - n0;
       const bulge = curved ? bulges[vertex] : 0;
-      const reach = bulge === 0 ? radius : radius + bulgeReach(e1 - e0, n1 - n0, bulge);
-      const boxed =
-        (e0 <= reach || e1 <= reach) &&
-        (e0 >= -reach || e1 >= -reach) &&
-        (n0 <= reach || n1 <= reach) &&
-        (n0 >= -reach || n1 >= -reach);
-      if (boxed && (e0 !== e1 || n0 !== n1)) {
-        consider(run, edgeOf(tile.coordAt(vertex), tile.coordAt(next), bulge));
+      const square = dE * dE + dN * dN;
+      // To the chord, which an arc leaves by no more than its reach. NaN where it has no length.
+      const along = -(e0 * dE + n0 * dN) / square;
+      const fraction = along < 0 ? 0 : along > 1 ? 1 : along;
+      const offE = e0 + dE * fraction;
+      const offN = n0 + dN * fraction;
+      const offset = offE * offE + offN * offN;
+      if (bulge === 0) {
+        if (offset <= limit) {
+          const edge = { from: tile.coordAt(vertex), to: tile.coordAt(next), arc: undefined };
+          found.push({ run, edge, distance: Math.sqrt(offset) });
+        }
+      } else if (Math.sqrt(offset) <= radius + bulgeReach(dE, dN, bulge)) {
+        const edge = edgeOf(tile.coordAt(vertex), tile.coordAt(next), bulge);
+        const distance = distanceToEdge(edge, at);
+        if (distance <= radius) found.push({ run, edge, distance });
       }
       e0 = e1;
       n0 = n1;

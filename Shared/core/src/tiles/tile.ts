@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
 import type { Bounds } from '../geometry';
 import type { Coord, EntityStyle, Path, ShapeOf, SymbolId } from '../model';
-import { readArrays, type TileArrays } from './layout';
+import { KIND, readArrays, type TileArrays } from './layout';
 
 export interface PackedTile {
   geometry: Uint8Array;
@@ -26,6 +26,8 @@ export interface EntityDetails extends Partial<
   through?: Coord;
 }
 
+const EDGED_KINDS = [KIND.polyline, KIND.polygon, KIND.arc, KIND.circle];
+
 /** Nearby entities of one layer, packed for drawing and snapping. It never changes. */
 export class Tile {
   readonly arrays: TileArrays;
@@ -33,6 +35,9 @@ export class Tile {
   readonly bounds: Bounds;
   readonly styles: TileStyle[];
   readonly byteSize: number;
+  /** Many tiles hold only text, or only marks, and a search passes them by. */
+  readonly hasEdges: boolean;
+  readonly hasMarks: boolean;
   private readonly details: string;
 
   constructor(
@@ -40,11 +45,13 @@ export class Tile {
     { geometry, details, bounds }: PackedTile,
   ) {
     this.arrays = readArrays(geometry);
-    const { index, firstDetail } = this.arrays;
+    const { index, firstDetail, kinds } = this.arrays;
     this.index = Flatbush.from(index.buffer as ArrayBuffer, index.byteOffset);
     this.bounds = bounds;
     this.styles = JSON.parse(details.slice(0, firstDetail[0]));
     this.byteSize = geometry.length + details.length;
+    this.hasEdges = EDGED_KINDS.some((kind) => kinds.includes(kind));
+    this.hasMarks = kinds.includes(KIND.point) || kinds.includes(KIND.symbol);
     this.details = details;
   }
 

@@ -126,8 +126,8 @@ export const drawing = {
     shared: 'Shared',
     sharedLabel: 'Shared corners move together',
     remove: 'Remove',
-    followed_one: '{{count}} neighbour changed with it.',
-    followed_other: '{{count}} neighbours changed with it.',
+    followed_one: '{{count}} neighbour changed with it, on "{{layers}}".',
+    followed_other: '{{count}} neighbours changed with it, on "{{layers}}".',
     leftLocked: 'A neighbour on the locked layer "{{layers}}" was left alone.',
   },
   symbols: {

@@ -43,6 +43,16 @@ export const snapping = {
   rivals: {
     title: 'Several are close together. Which one?',
     nearest: 'E {{e}}  N {{n}}\nNearest to your finger',
-    other: 'E {{e}}  N {{n}}\n{{apart}} {{unit}} from the first',
+    other: 'E {{e}}  N {{n}}\n{{apart}} {{unit}} {{direction}} of the first',
+    directions: {
+      n: 'north',
+      ne: 'north-east',
+      e: 'east',
+      se: 'south-east',
+      s: 'south',
+      sw: 'south-west',
+      w: 'west',
+      nw: 'north-west',
+    },
   },
 } as const;

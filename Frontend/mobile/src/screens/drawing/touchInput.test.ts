@@ -2,6 +2,7 @@ import { verticesOf } from '@cad-gis-field/core/geometry';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { localDatabase, readFeatures } from '@/services/storage';
 import { readLayerEntityIds } from '@/services/storage/layerContents';
+import { cancelDialog, useDialogStore } from '@/store/dialogStore';
 import { editHandle, startVertexEdit } from '@/store/drawing/cornerEdits';
 import { chooseTool, draw, storedDraft } from '@/store/drawing/drafting';
 import { inOrder, useDrawingStore } from '@/store/drawing/drawingStore';
@@ -131,10 +132,27 @@ test('a corner snaps along a locked neighbour, and not along one that moves with
   await drawOn('Register', 'polyline', '20,0 40,0');
   await quickly(tap('9,9'), press(startVertexEdit), drag('20,0', '30.5,0.5'));
   expect(await shapesOn('Register')).toEqual(['30.5,0.5 40,0']);
+  expect(toast().message).toBe('1 neighbour changed with it, on "Register".');
   await quickly(press(undoLast));
   await setLayerLocked(layerNamed('Register').id, true);
   await quickly(drag('20,0', '30.5,0.5'));
   expect(await shapesOn('Lots')).toEqual(['0,0 30,0 25,10 20,20 0,20']);
+});
+
+test('a vertex is taken before the middle of its short edge', async () => {
+  await drawOn('Marks', 'polyline', '50,0 52,0 70,0');
+  await quickly(tap('60,0'), press(startVertexEdit), tap('50.9,0'));
+  expect(getState().operation.handle).toMatchObject({ index: 0, insert: false });
+});
+
+test('close corners are told apart by their direction', async () => {
+  await drawOn('Marks', 'polyline', '-0.1,0.1 -9,9');
+  const asked = quickly(tool('polyline'), tap('0.3,-0.3'));
+  const { choices } = await vi.waitUntil(() => useDialogStore.getState().questions[0], 10_000);
+  cancelDialog();
+  await asked;
+  expect(choices[1].detail).toContain('0.141 m north-west of the first');
+  expect(storedDraft()).toBeUndefined();
 });
 
 test('a point is moved from a corner to the middle of its edge', async () => {

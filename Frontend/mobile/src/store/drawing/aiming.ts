@@ -1,5 +1,5 @@
 import { unitName } from '@cad-gis-field/core/crs';
-import { boundsAround, distanceBetween, samePlace } from '@cad-gis-field/core/geometry';
+import { boundsAround, inverse, samePlace } from '@cad-gis-field/core/geometry';
 import type { Coord } from '@cad-gis-field/core/model';
 import {
   APERTURE_PX,
@@ -30,6 +30,7 @@ const REACH_PX = 400;
 const RIVAL_PX = 4;
 /** Copies of a corner that differ by rounding are one place. */
 const SAME_PLACE_M = 0.002;
+const OCTANTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 /** What does not go along with a dragged vertex, such as a locked neighbour, can be slid along. */
 function staysPut({ tile, entity }: SnapSource): boolean {
@@ -111,9 +112,12 @@ function chooseAmong(snaps: Snap[]): Promise<Snap | undefined> {
   const unit = unitName(drawnProject());
   const choices = snaps.map((snap, index) => {
     const [e, n] = snap.coord.map((value) => formatFixed(value));
-    const apart = formatFixed(distanceBetween(snaps[0].coord, snap.coord));
+    const { distance, bearing } = inverse(snaps[0].coord, snap.coord);
+    const octant = OCTANTS[Math.round((bearing ?? 0) / 45) % OCTANTS.length];
+    const direction = i18n.t(`snapping.rivals.directions.${octant}`);
+    const facts = { e, n, apart: formatFixed(distance), unit, direction };
     const wording = index === 0 ? 'snapping.rivals.nearest' : 'snapping.rivals.other';
-    return { value: snap, label: snapLabel(snap), detail: i18n.t(wording, { e, n, apart, unit }) };
+    return { value: snap, label: snapLabel(snap), detail: i18n.t(wording, facts) };
   });
   return choose({ title: i18n.t('snapping.rivals.title'), choices });
 }

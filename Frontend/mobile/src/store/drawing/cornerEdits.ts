@@ -2,6 +2,7 @@ import { changeFeature, type Edit, type Feature } from '@cad-gis-field/core/edit
 import { boundsAround, distanceBetween, SAME_CORNER } from '@cad-gis-field/core/geometry';
 import type { Coord, Layer } from '@cad-gis-field/core/model';
 import { entitiesWithVertexAt } from '@cad-gis-field/core/picking';
+import { APERTURE_PX } from '@cad-gis-field/core/snapping';
 import {
   besideHandle,
   editCorner,
@@ -44,13 +45,13 @@ export function startVertexEdit(): void {
   chooseHandle(handles.length === 1 ? handles[0] : undefined);
 }
 
-/** The handle under a finger. A vertex wins over a middle that crowds it. */
+/** The handle under a finger. A vertex within the snapping aperture wins over any middle. */
 export function handleNear(at: Coord, scale: number): Handle | undefined {
-  const offset = (handle: Handle): number =>
-    distanceBetween(handle.at, at) / scale + (handle.insert ? HANDLE_PX / 4 : 0);
-  return selectedHandles()
+  const offset = (handle: Handle): number => distanceBetween(handle.at, at) / scale;
+  const near = selectedHandles()
     .filter((handle) => offset(handle) <= HANDLE_PX)
-    .sort((a, b) => offset(a) - offset(b))[0];
+    .sort((a, b) => offset(a) - offset(b));
+  return near.find((handle) => !handle.insert && offset(handle) <= APERTURE_PX) ?? near[0];
 }
 
 /** Steps round the handles, for those too close together to tap. */
@@ -79,11 +80,17 @@ async function neighboursAt(at: Coord, ownId: string): Promise<Feature[]> {
 interface Followers {
   edits: Edit[];
   count: number;
+  changedLayers: Set<string>;
   lockedLayers: Set<string>;
 }
 
 async function followersOf({ entity }: Feature, edit: CornerEdit): Promise<Followers> {
-  const followers: Followers = { edits: [], count: 0, lockedLayers: new Set() };
+  const followers: Followers = {
+    edits: [],
+    count: 0,
+    changedLayers: new Set(),
+    lockedLayers: new Set(),
+  };
   const { layers, personal } = useProjectStore.getState();
   if (!personal.sharedCorners) return followers;
   const corner = edit.handle.insert ? besideHandle(entity, edit.handle)[0] : edit.handle.at;
@@ -96,7 +103,9 @@ async function followersOf({ entity }: Feature, edit: CornerEdit): Promise<Follo
     } else {
       const edits = changeFeature(neighbour, { shape });
       followers.edits.push(...edits);
-      if (edits.length > 0) followers.count++;
+      if (edits.length === 0) continue;
+      followers.count++;
+      followers.changedLayers.add(layer.name);
     }
   }
   return followers;
@@ -118,9 +127,10 @@ export async function editHandle(to: CornerEdit['to']): Promise<boolean> {
   // Letting go, so that a stray tap moves nothing.
   chooseHandle(undefined);
   await refreshSelection();
-  const { count, lockedLayers } = followers;
+  const { count, changedLayers, lockedLayers } = followers;
   const news = [
-    count > 0 && i18n.t('drawing.vertices.followed', { count }),
+    count > 0 &&
+      i18n.t('drawing.vertices.followed', { count, layers: [...changedLayers].join(', ') }),
     lockedLayers.size > 0 &&
       i18n.t('drawing.vertices.leftLocked', { layers: [...lockedLayers].join(', ') }),
   ].filter(Boolean);

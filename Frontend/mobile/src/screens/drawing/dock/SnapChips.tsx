@@ -1,18 +1,22 @@
 import { SNAP_MODES, type SnapMode } from '@cad-gis-field/core/snapping';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Chip, IconButton } from '@/components';
 import { useDrawingStore } from '@/store/drawing/drawingStore';
 import { setPersonal, useProjectStore } from '@/store/projectStore';
 import { showProblem } from '@/store/toastStore';
 import { snapGlyph } from './glyphs';
 
+/** A narrower screen fits all five chips only without their markers. */
+const ROOMY_WIDTH = 385;
+
 export function SnapChips({ onOptions }: { onOptions: () => void }): ReactElement {
   const { t } = useTranslation();
   const snap = useProjectStore((state) => state.personal.snap);
   const oneOff = useDrawingStore((state) => state.oneOff);
   const rightAngle = useDrawingStore((state) => state.rightAngle);
+  const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
 
   const toggle = (mode: SnapMode): void => {
     const modes = { ...snap.modes, [mode]: !snap.modes[mode] };
@@ -43,7 +47,7 @@ export function SnapChips({ onOptions }: { onOptions: () => void }): ReactElemen
           <Chip
             key={mode}
             compact
-            icon={snapGlyph(mode)}
+            icon={roomy ? snapGlyph(mode) : undefined}
             label={t(`snapping.short.${mode}`)}
             accessibilityLabel={t('snapping.toggle', { mode: t(`snapping.kinds.${mode}`) })}
             selected={snap.modes[mode]}
