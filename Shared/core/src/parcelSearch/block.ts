@@ -26,7 +26,11 @@ export interface Row {
   bounds: Bounds;
 }
 
-export const orderOf = (key: string, id: string): string => `${naturalKey(key)}\n${id}`;
+/** By the form of the number that has all its parts apart, which is the last closed one. */
+export function orderOf(key: string, id: string): string {
+  const end = key.endsWith(' ') ? key.length : key.lastIndexOf('\n');
+  return `${naturalKey(key.slice(key.lastIndexOf('\n', end - 1) + 1, end))}\n${id}`;
+}
 
 /** Parcels that follow each other in number order, packed. An edit replaces the whole block. */
 export interface Block {

@@ -1,6 +1,7 @@
 import { naturalKey } from '../values';
 import type { Block } from './block';
 import { itemAt } from './textList';
+import { isDigit } from './tokens';
 
 /** A field whose few values sort the parcels into groups, commonest value first. */
 export interface Facet {
@@ -10,6 +11,9 @@ export interface Facet {
 
 const MOST_VALUES = 40;
 const LONGEST_VALUE = 40;
+/** Short codes, such as a town's sections, fit many to a line. */
+const MOST_CODES = 120;
+export const LONGEST_CODE = 3;
 
 export const byName = (a: string, b: string): number =>
   Number(naturalKey(a) > naturalKey(b)) - Number(naturalKey(a) < naturalKey(b)) ||
@@ -17,12 +21,14 @@ export const byName = (a: string, b: string): number =>
 
 function countsOf(blocks: Block[], field: string): Map<string, number> | undefined {
   const counts = new Map<string, number>();
+  let most = MOST_CODES;
   for (const block of blocks) {
     const { first = 0, end = 0 } = block.fields.get(field) ?? {};
     for (let at = first; at < end; at++) {
       const value = itemAt(block.values, at);
       counts.set(value, (counts.get(value) ?? 0) + block.memberCounts[at]);
-      if (counts.size > MOST_VALUES || value.length > LONGEST_VALUE) return undefined;
+      if (value.length > LONGEST_CODE || isDigit(value[0])) most = MOST_VALUES;
+      if (counts.size > most || value.length > LONGEST_VALUE) return undefined;
     }
   }
   return counts;

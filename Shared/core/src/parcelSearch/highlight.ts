@@ -1,11 +1,11 @@
-import { tokenise } from './tokens';
+import { formsOf } from './numberForms';
 
 export type TextRange = [start: number, end: number];
 
 /** The stretches of a number or value, as written, that a search matched: in order and apart. */
 export function highlightRanges(text: string, sought: string[]): TextRange[] {
   const origins: number[] = [];
-  const tokens = `\n${tokenise(text, origins)}\n`;
+  const tokens = `\n${formsOf(text, origins)}\n`;
   const found: TextRange[] = [];
   for (const needle of sought) {
     const at = tokens.indexOf(needle);

@@ -1,5 +1,5 @@
 export type { SearchEntry } from './block';
-export type { Facet } from './facets';
+export { LONGEST_CODE, type Facet } from './facets';
 export type { ParcelFilters } from './filters';
 export * from './highlight';
 export * from './ownerFields';

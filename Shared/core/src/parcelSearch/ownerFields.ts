@@ -6,10 +6,11 @@ const STEMS = new RegExp(
   [
     'owner|ownr|owned|taxpay|txpay|taxname|taxaddr|mailing|mailad|grantee|grantor|proprietor',
     'titleholder|leaseholder|deedholder|careof|surname|lastname|firstname|fullname',
-    'eigentu|besitzer|erbbauberecht|nachname|vorname|familienname|geburts',
-    'proprietai|proprio|nomprop|titulaire|ddenom|dnupro|comptecommunal|prenom',
-    'eigena+r|eigenaren|gerechtigde|tenaamstel|achternaam|voorna+m',
-    'wlascic|wladaj|nazwisko|pesel',
+    'assessee|purchaser|lessee|deedname|primaryname|lastnm|firstnm|propown|curown',
+    'eigentu|besitzer|erbbauberecht|nachname|vorname|familienname|geburts|inhaber|pae?chter',
+    'proprietai|proprio|nomprop|titulaire|ddenom|dnupro|comptecommunal|prenom|nomusage|raisonsociale',
+    'eigena+r|eigenaren|gerechtigde|tenaamstel|achternaam|voorna+m|geslachtsnaam',
+    'wlascic|wladaj|nazwisko|pesel|podmiot|tulajdonos',
     'malik|hissedar|sahibi|soyad|babaad|tckimlik',
     'titular|propietari|proprietari|intestatari',
   ].join('|'),
@@ -17,7 +18,13 @@ const STEMS = new RegExp(
 
 /** Abbreviations, which count only as a word of the name or its start. */
 const WORDS =
-  /(^| )(own|e?mail|eigent|propr( |$)|wlasc|wlas( |$)|sahip|dueno|(eig|etm|txpyr|tckn|imie|holder|dlign)( |$))/;
+  /(^| )(own|e?mail|eigent|propr( |$)|wlasc|wlas( |$)|sahip|dueno|(eig|eigner|etm|txpyr|tckn|tc no|imie|osoba|holder|dlign|buyer|seller|party|[lf]name|phone|telefon)( |$))/;
+
+/** A name of nothing in particular is a person's, in a register. Plain `name` is a placemark's title. */
+const BARE_NAME = /^(namen?|naam|nom|adi?|isim|nombre|nome)[ _]?\d*$/;
+
+/** Free text, which a GIS often fills from the owner's field. */
+const CAPTION = /^(name|title|label|description|snippet|notes?|remarks?|comments?)$/i;
 
 const verdicts = new Map<string, boolean>();
 
@@ -28,7 +35,9 @@ function namesOwner(text: string): boolean {
 
 /** Whether a field's name, or that of a field it is nested in, says that it is about the owner. */
 export function isOwnerField(name: string): boolean {
-  if (!verdicts.has(name)) verdicts.set(name, namesOwner(name));
+  if (!verdicts.has(name)) {
+    verdicts.set(name, namesOwner(name) || (name !== 'name' && BARE_NAME.test(foldText(name))));
+  }
   return verdicts.get(name)!;
 }
 
@@ -40,11 +49,20 @@ export function publicFields(
   attributes: Attributes,
   privateFields: readonly string[] = [],
 ): [name: string, value: string][] {
-  return Object.entries(attributes).filter(
+  const fields = Object.entries(attributes);
+  const isPrivate = (name: string): boolean => isOwnerField(name) || privateFields.includes(name);
+  const repeatsPrivate = (text: string): boolean =>
+    fields.some(
+      ([name, value]) =>
+        isPrivate(name) &&
+        /\D{4}/.test(value.trim()) &&
+        foldText(text).includes(foldText(value.trim())),
+    );
+  return fields.filter(
     ([name, value]) =>
       value.trim() !== '' &&
-      !isOwnerField(name) &&
-      !privateFields.includes(name) &&
-      !holdsOwner(value),
+      !isPrivate(name) &&
+      !holdsOwner(value) &&
+      !(CAPTION.test(name) && repeatsPrivate(value)),
   );
 }

@@ -1,11 +1,11 @@
 import { orderOf, packBlock, unpackBlock, type Block, type Row, type SearchEntry } from './block';
 import { byName, facetsOf, type Facet } from './facets';
+import { formsOf, withoutLabels } from './numberForms';
 import { publicFields } from './ownerFields';
 import { planOf } from './plan';
 import { searchBlocks, type ParcelQuery, type ParcelResults } from './search';
 import { mergeRows, sortRows } from './slicedSort';
 import { BLOCK_SIZE } from './slots';
-import { tokenise } from './tokens';
 import { Vocabulary } from './vocabulary';
 
 export { RESULT_LIMIT } from './search';
@@ -68,7 +68,13 @@ export class ParcelIndex {
   }
 
   search(query: ParcelQuery): ParcelResults {
-    return searchBlocks(this.blocks, planOf(query.text, this.vocabulary), query);
+    const resultsOf = (text: string): ParcelResults =>
+      searchBlocks(this.blocks, planOf(text, this.vocabulary), query);
+    const asTyped = resultsOf(query.text);
+    // As typed comes first, since "DZ" or "Lot" may be part of a number.
+    const bare = asTyped.hits.every(({ kind }) => kind === 'near') && withoutLabels(query.text);
+    const unlabelled = bare ? resultsOf(bare) : asTyped;
+    return unlabelled.hits.length > 0 ? unlabelled : asTyped;
   }
 
   /** The names of the fields that are searched. */
@@ -81,7 +87,7 @@ export class ParcelIndex {
   }
 
   private rowOf({ id, parcelNumber, attributes, areaM2 = NaN, bounds }: SearchEntry): Row {
-    const key = tokenise(parcelNumber);
+    const key = formsOf(parcelNumber);
     // Most files keep the number among the attributes too, where it would be searched twice.
     const fields = publicFields(attributes, this.privateFields).filter(
       ([, value]) => value !== parcelNumber,

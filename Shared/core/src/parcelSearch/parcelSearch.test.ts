@@ -36,6 +36,52 @@ describe('numbers', () => {
     }
   });
 
+  const ALKIS = [
+    '05123400500104000700',
+    '051234005001040070__',
+    '05123400500010004700',
+    '05123400600104______',
+  ];
+  const POLISH = [
+    '141201_1.0001.3/7',
+    '141201_1.0001.7',
+    '141201_1.0001.AR_2.10/47',
+    '141201_1.0007.3',
+  ];
+  const APNS = ['123-456-007', '12-345-6007', '0102924110007'];
+
+  test.each([
+    [ALKIS, '104/7', [0, 1]],
+    [ALKIS, '104', [3, 0, 1]],
+    [ALKIS, '051234-005-00104/0007', [0, 1]],
+    [ALKIS, 'Buer Flur 5 Flst. 10/47', [2]],
+    [ALKIS, '0512340050010400', [0, 1]],
+    [POLISH, '7', [1, 0, 3, 2]],
+    [POLISH, 'dz. nr 10/47', [2]],
+    [APNS, 'APN 123-456-007', [0]],
+    [APNS, '#12-345-6007', [1]],
+    [APNS, '123456007', [1, 0]],
+    [APNS, '01-029-24-11-0007', [2]],
+    [['104/7', '7/104', '10/47'], '104 ada 7 parsel', [0]],
+    [['104/7', '7/104', '10/47'], '1047', []],
+    [['75118000BJ0061', '75118000DZ0061'], '75118 000 BJ 61', [0]],
+    [['75118000BJ0061', '75118000DZ0061'], 'section BJ n°61', [0]],
+    [['75118000BJ0061', '75118000DZ0061'], 'DZ 61', [1]],
+  ])('among %j, %s is read as people say it', (numbers, text, places) => {
+    const parcels = numbers.map((number) => parcel(number, { gemarkung: 'Buer' }));
+    expect(find(parcels, text)).toEqual(places.map((place) => numbers[place]));
+  });
+
+  test.each([
+    ['104/7', ALKIS[0], '1040007'],
+    ['10/47', POLISH[2], '10/47'],
+    ['1234560', APNS[0], '123-456-0'],
+  ])('%s is highlighted in %s', (text, number, marked) => {
+    const [{ sought }] = ParcelIndex.of(numbered(number)).search({ text }).hits;
+    const ranges = highlightRanges(number, sought);
+    expect(ranges.map((range) => number.slice(...range))).toEqual([marked]);
+  });
+
   test('ranks exact, prefix, part, attribute text and near miss', () => {
     const parcels = [
       parcel('1', { street: 'Mall Road' }),
@@ -124,11 +170,14 @@ describe('owners', () => {
   test.each(
     `owner OWNER_NAME OwnerNme1 OWN1 OWNNAME landowner owner.address.city parties[0].ownerName
     Eigentümer EIGENTUEMER EIG_NAME propriétaire nom_prop eigenaar Właściciel wlasciciele MALİK
-    MalikAdi ad_soyad titular TAXPAYER_NM MAIL_ADDR MailingAddress mailcity`.split(/\s+/),
+    MalikAdi ad_soyad titular TAXPAYER_NM MAIL_ADDR MailingAddress mailcity
+    NAME NAME1 Name_2 naam NOM Adı ASSESSEE BUYER Pächter raison_sociale`.split(/\s+/),
   )('%s names an owner', (name) => expect(isOwnerField(name)).toBe(true));
 
   test.each(
-    'town TOWNSHIP downtown PROP_CLASS property_id SITE_ADDR Mahalle Eigenschaft name'.split(' '),
+    'town TOWNSHIP downtown PROP_CLASS property_id SITE_ADDR Mahalle Eigenschaft name STREET_NAME MahalleAdi Ada'.split(
+      ' ',
+    ),
   )('%s does not', (name) => expect(isOwnerField(name)).toBe(false));
 
   test('owners and marked fields are in no result or chip, even nested in a value', () => {
@@ -138,6 +187,7 @@ describe('owners', () => {
         tenant: name,
         parties: JSON.stringify([{ eigenaar: name }]),
         description: `<td>Malik</td><td>${name}</td>`,
+        name: `Lot of ${name.toUpperCase()}`,
         use: i ? 'garden' : 'yard',
       }),
     );
@@ -146,6 +196,18 @@ describe('owners', () => {
     expect(index.fields()).toEqual(['use']);
     expect(index.facets().map(({ field }) => field)).toEqual(['use']);
   });
+});
+
+test('a hundred sections make chips, but a hundred streets or numbers do not', () => {
+  const parcels = Array.from({ length: 200 }, (_, i) => {
+    const section = String.fromCharCode(65 + (i % 10), 65 + Math.floor(i / 20));
+    return parcel(`p${i}`, { section, street: `${section} Road`, numero: `${i % 100}` });
+  });
+  expect(
+    ParcelIndex.of(parcels)
+      .facets()
+      .map(({ field }) => field),
+  ).toEqual(['section']);
 });
 
 test('filters by values, area and view', () => {

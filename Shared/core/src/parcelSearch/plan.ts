@@ -1,3 +1,4 @@
+import { undivided } from './numberForms';
 import { needleOf, type Needle } from './textList';
 import { isDigit, isLetter, tokenise } from './tokens';
 import type { Vocabulary } from './vocabulary';
@@ -78,6 +79,8 @@ export function planOf(text: string, vocabulary: Vocabulary): Tier[] {
     readings.map((reading) => ({ kind, conditions: [...conditions, ...reading] }));
 
   const tiers: Tier[] = [];
+  const digits = undivided(text.trim());
+  if (digits) tiers.push({ kind: 'exact', conditions: [condition([`\n ${digits} \n`])] });
   if (words.every((word) => vocabulary.mayHold(word))) {
     const inOneValue: Tier = { kind: 'attribute', conditions: [condition([], [` ${phrase}`])] };
     tiers.push(...numberTiers(phrase), inOneValue, ...wordTiers('attribute', words.map(anywhere)));

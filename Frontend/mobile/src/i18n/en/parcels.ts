@@ -60,7 +60,7 @@ export const parcels = {
     title: 'Private fields',
     message:
       'A private field is left out of search, filters and exports, for everyone in the project. It stays in the parcel’s own attributes.',
-    automatic: 'Fields that name an owner are always private.',
+    automatic: 'Fields that name an owner or a person are always private.',
     none: 'These parcels have no other fields.',
   },
 } as const;
@@ -89,6 +89,7 @@ export const parcelPanel = {
   stakeFrom: 'Stake from corner {{number}}',
   corner: 'Corner {{number}}',
   cornerOf: '{{parcel}}, corner {{number}}',
+  formerCornerOf: '{{parcel}}, former corner {{number}}',
   cornerLayer: 'Corners to stake',
   place: 'E {{e}}   N {{n}}',
   side: 'To {{to}}: {{length}} · {{bearing}}',

@@ -5,6 +5,6 @@ export { readImportJobs, writeImportJob } from './importJobs';
 export { localDatabase } from './localDatabase';
 export { readParcelCount, readParcels } from './parcels';
 export { readPersonalState, writePersonalState } from './personalState';
-export { readNextPoint, readPoints, readStakeoutResults } from './points';
+export { CORNER_LAYER, readNextPoint, readPoints, readStakeoutResults } from './points';
 export * from './projects';
 export { TileCache } from './tileCache';

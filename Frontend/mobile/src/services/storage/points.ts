@@ -1,10 +1,13 @@
-import { pointIdAfter, pointNumberOf } from '@cad-gis-field/core/editing';
+import { derivedId, pointIdAfter, pointNumberOf } from '@cad-gis-field/core/editing';
 import type { PointRecord, StakeoutResult } from '@cad-gis-field/core/model';
 import type { Database } from './database';
 import { selectJson, selectLive } from './recordTables';
 
 const POINTS_PER_READ = 5000;
 const LIVE = 'FROM points WHERE project_id = ? AND deleted = 0';
+
+/** The purpose of the layer whose points the app makes for staking a polygon's corners. */
+export const CORNER_LAYER = 'corner-points';
 
 /** In the order they were added. Read in pages, so that a long list does not stall the screen. */
 export function readPoints(database: Database, projectId: string): Promise<PointRecord[]> {
@@ -26,7 +29,7 @@ export function readPoints(database: Database, projectId: string): Promise<Point
 
 /**
  * What a new point is called: a free ID in the series of the last point added, and that point's
- * code unless it came from a file.
+ * code unless it came from a file. Corners made for staking interrupt neither.
  */
 export function readNextPoint(
   database: Database,
@@ -35,8 +38,9 @@ export function readNextPoint(
   return database.read(async (sql) => {
     const [last]: (PointRecord | undefined)[] = await selectJson<PointRecord>(
       sql,
-      `SELECT data ${LIVE} ORDER BY rowid DESC LIMIT 1`,
-      [projectId],
+      `SELECT data ${LIVE} AND (SELECT layer_id FROM entities WHERE id = points.id) IS NOT ?
+       ORDER BY rowid DESC LIMIT 1`,
+      [projectId, derivedId(projectId, CORNER_LAYER)],
     );
     const [highest]: (PointRecord | undefined)[] = await selectJson<PointRecord>(
       sql,

@@ -1,13 +1,20 @@
 import { cornersOf, pointsAt, type Corner } from '@cad-gis-field/core/boundary';
-import { addPoint, pointIdAfter, type Change, type Feature } from '@cad-gis-field/core/editing';
-import { shapeBounds } from '@cad-gis-field/core/geometry';
-import type { Project } from '@cad-gis-field/core/model';
+import {
+  addPoint,
+  changeFeature,
+  pointIdAfter,
+  type Change,
+  type Feature,
+} from '@cad-gis-field/core/editing';
+import { distanceBetween, shapeBounds, verticesOf } from '@cad-gis-field/core/geometry';
+import type { Coord, Project } from '@cad-gis-field/core/model';
 import { i18n } from '@/i18n';
-import { localDatabase, readFeatures, readNextPoint } from '@/services/storage';
+import { CORNER_LAYER, localDatabase, readFeatures, readNextPoint } from '@/services/storage';
+import { readLayerEntityIds } from '@/services/storage/layerContents';
 import { colors } from '@/theme';
 import { commit, layerForPurpose, newId } from '../changes';
 import { refreshTiles } from '../projectStore';
-import { grown, tilesOver } from './parcelPlaces';
+import { grown, parcelsAround, tilesOver } from './parcelPlaces';
 
 /** A point list rounds to the millimetre. A point further off must not be staked for the corner. */
 const SAME_POINT_M = 0.001;
@@ -32,6 +39,61 @@ export async function readCorners(project: Project, { entity }: Feature): Promis
   });
 }
 
+function cornerName({ parcel }: Feature, number: number): string {
+  const values = { number, parcel: parcel?.parcelNumber };
+  return i18n.t(parcel ? 'parcelPanel.cornerOf' : 'parcelPanel.corner', values);
+}
+
+/** Whose corner a description says its point is. Undefined for one that the user wrote. */
+function parcelNamedIn(description: string): string | undefined {
+  const number = /\d+$/.exec(description)?.[0];
+  const [former, current] = (['formerCornerOf', 'cornerOf'] as const).map((key) =>
+    i18n.t(`parcelPanel.${key}`, { number, parcel: '' }),
+  );
+  const ending = [former, current].find((one) => number && description.endsWith(one));
+  return ending && description.slice(0, -ending.length);
+}
+
+/**
+ * Has the points made earlier say what they are now. One shared with a neighbour takes this
+ * polygon's corner number, and one that an edit left behind must not pass for a corner.
+ */
+async function renameEarlier(
+  project: Project,
+  feature: Feature,
+  corners: MarkedCorner[],
+  layerId: string,
+): Promise<Change> {
+  const own = feature.parcel?.parcelNumber;
+  const numbers = new Map(corners.map(({ recordId, number }) => [recordId, number]));
+  const ids = await readLayerEntityIds(localDatabase, layerId);
+  const edits: Change = [];
+  for (const earlier of await readFeatures(localDatabase, ids)) {
+    const { point } = earlier;
+    const parcel = point && parcelNamedIn(point.description);
+    if (!point || parcel === undefined || own === undefined) continue;
+    const rename = (description: string): void =>
+      void edits.push(...changeFeature(earlier, { point: { description } }));
+    const number = numbers.get(point.id);
+    if (number) rename(cornerName(feature, number));
+    else if (parcel === own && !(await isCornerOf(project, own, [point.e, point.n]))) {
+      const former = /\d+$/.exec(point.description)?.[0];
+      rename(i18n.t('parcelPanel.formerCornerOf', { number: former, parcel }));
+    }
+  }
+  return edits;
+}
+
+/** Of any parcel with that number, since numbers repeat. */
+async function isCornerOf(project: Project, parcelNumber: string, at: Coord): Promise<boolean> {
+  const radius = SAME_POINT_M / project.metresPerUnit;
+  return (await parcelsAround(at, radius)).some(
+    ({ feature: { entity, parcel } }) =>
+      parcel.parcelNumber === parcelNumber &&
+      verticesOf(entity).some((vertex) => distanceBetween(vertex, at) <= radius),
+  );
+}
+
 /**
  * The record ids of a point on each corner, by corner number less one. Missing points are made,
  * in one step of Undo and on a layer of their own, so the polygon's layer may be locked.
@@ -41,17 +103,16 @@ export async function ensureCornerPoints(project: Project, feature: Feature): Pr
   await refreshTiles();
   const corners = await readCorners(project, feature);
   const projectId = project.id;
-  const { layerId, edits } = await layerForPurpose(projectId, 'corner-points', {
+  const { layerId, edits } = await layerForPurpose(projectId, CORNER_LAYER, {
     name: i18n.t('parcelPanel.cornerLayer'),
     color: colors.target,
   });
   let { pointId } = await readNextPoint(localDatabase, projectId);
-  const parcel = feature.parcel?.parcelNumber ?? '';
-  const points: Change = [];
+  const points = await renameEarlier(project, feature, corners, layerId);
   const ids = corners.map(({ recordId, at, number }) => {
     if (recordId) return recordId;
     const id = newId();
-    const description = i18n.t(`parcelPanel.${parcel ? 'cornerOf' : 'corner'}`, { number, parcel });
+    const description = cornerName(feature, number);
     const facts = { pointId, code: '', description, source: 'drawn' } as const;
     points.push(...addPoint({ id, projectId, layerId }, at, facts));
     pointId = pointIdAfter(pointId);

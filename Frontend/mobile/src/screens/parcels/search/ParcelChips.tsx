@@ -1,12 +1,12 @@
 import type { Bounds } from '@cad-gis-field/core/geometry';
 import type { Grid } from '@cad-gis-field/core/model';
-import type { Facet, ParcelFilters } from '@cad-gis-field/core/parcelSearch';
+import { LONGEST_CODE, type Facet, type ParcelFilters } from '@cad-gis-field/core/parcelSearch';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components';
 import { i18n } from '@/i18n';
 import { areaFigure, parcelAreaText } from '../parcelText';
-import { hasAreaRange, isChosen, isFiltered, toggled } from './filterChoices';
+import { hasAreaRange, isChosen, isFiltered, toggled, type FieldValue } from './filterChoices';
 
 const QUICK_FIELDS = 2;
 const QUICK_VALUES = 8;
@@ -41,6 +41,8 @@ export function ParcelChips(props: Props): ReactElement {
       offered.slice(0, QUICK_VALUES).map(({ value }) => ({ field, value })),
     );
   const others = values.filter((one) => !isChosen(quick, one));
+  const needsName = (one: FieldValue): boolean =>
+    others.includes(one) || one.value.length <= LONGEST_CODE;
 
   return (
     <ChipRow>
@@ -73,7 +75,7 @@ export function ParcelChips(props: Props): ReactElement {
       {[...others, ...quick].map((one) => (
         <Chip
           key={JSON.stringify(one)}
-          label={(others.includes(one) ? t('parcels.fieldValue', one) : '') + one.value}
+          label={(needsName(one) ? t('parcels.fieldValue', one) : '') + one.value}
           selected={isChosen(values, one)}
           onPress={() => onFilters({ ...filters, values: toggled(values, one) })}
         />
