@@ -4,13 +4,19 @@ import type { Pace } from '@cad-gis-field/formats/reader';
 const problem = defineProblems('importJob', { cancelled: 'Cancelled. Nothing was changed.' });
 
 const WORK_BETWEEN_FRAMES_MS = 30;
+/** Each report renders the screen again, which takes time from the work. */
+const BETWEEN_REPORTS_MS = 200;
 
 /** Lets the screen draw between slices of work, and stops the work once `signal` is aborted. */
 export function screenPace(signal: AbortSignal, onProgress: (fraction: number) => void): Pace {
   let resumedAt = performance.now();
+  let reportedAt = -Infinity;
   return async (fraction) => {
     if (!signal.aborted && performance.now() - resumedAt >= WORK_BETWEEN_FRAMES_MS) {
-      onProgress(fraction);
+      if (resumedAt - reportedAt >= BETWEEN_REPORTS_MS) {
+        reportedAt = resumedAt;
+        onProgress(fraction);
+      }
       await new Promise((resume) => setTimeout(resume));
       resumedAt = performance.now();
     }
