@@ -15,10 +15,14 @@ export function mayMeetAll(block: Block, conditions: Condition[]): boolean {
   return true;
 }
 
+// Making a typed array costs more than searching a block, so these two are used again and again.
+const meetingAll = noSlots();
+const meetingNext = noSlots();
+
 /** With `among`, only those parcels' numbers are read: a digit is in most of the others too. */
 function slotsMeeting(block: Block, { inNumber, inText }: Condition, among?: Slots): Slots {
   const { keys, texts } = block;
-  const slots = noSlots();
+  const slots = (among ? meetingNext : meetingAll).fill(0);
   for (let i = 0; i < inText.length; i++) {
     const needle = inText[i];
     if (!mayHold(texts, needle)) continue;
@@ -38,6 +42,7 @@ function slotsMeeting(block: Block, { inNumber, inText }: Condition, among?: Slo
   return slots;
 }
 
+/** The result holds only until the next call. */
 export function slotsMeetingAll(block: Block, conditions: Condition[]): Slots | undefined {
   if (conditions.length === 0) return allSlots(block.count);
   const slots = slotsMeeting(block, conditions[0]);

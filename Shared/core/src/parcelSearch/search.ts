@@ -4,7 +4,7 @@ import type { Block } from './block';
 import { blockFilterOf, type ParcelFilters } from './filters';
 import { mayMeetAll, slotsMeetingAll } from './matching';
 import type { MatchKind, Tier } from './plan';
-import { addSlot, forEachSlot, noSlots, type Slots } from './slots';
+import { addSlot, noSlots, SLOT_WORDS, type Slots } from './slots';
 import { itemAt } from './textList';
 
 export interface ParcelQuery extends ParcelFilters {
@@ -47,12 +47,6 @@ function squaredGap([minE, minN, maxE, maxN]: Bounds, [e, n]: Coord): number {
   return Math.max(minE - e, 0, e - maxE) ** 2 + Math.max(minN - n, 0, n - maxN) ** 2;
 }
 
-function squaredGapToMiddle({ boxes }: Block, slot: number, at: Coord): number {
-  const dE = (boxes[slot * 4] + boxes[slot * 4 + 2]) / 2 - at[0];
-  const dN = (boxes[slot * 4 + 1] + boxes[slot * 4 + 3]) / 2 - at[1];
-  return dE * dE + dN * dN;
-}
-
 const precedes = (a: Found, b: Found): boolean =>
   (a.gap - b.gap || a.visit.place - b.visit.place || a.slot - b.slot) < 0;
 
@@ -70,6 +64,7 @@ function keepBest(best: Found[], found: Found, room: number): void {
 /** Goes through the tiers in rank order, and stops as soon as the page of results is settled. */
 export function searchBlocks(blocks: Block[], tiers: Tier[], query: ParcelQuery): ParcelResults {
   const { nearestTo, limit = RESULT_LIMIT } = query;
+  const [fromE, fromN] = nearestTo ?? [0, 0];
   const filter = blockFilterOf(query);
   const visits: Visit[] = [];
   blocks.forEach((block, place) => {
@@ -86,15 +81,26 @@ export function searchBlocks(blocks: Block[], tiers: Tier[], query: ParcelQuery)
       const { block, listed } = visit;
       const slots = mayMeetAll(block, conditions) && slotsMeetingAll(block, conditions);
       if (!slots || !filter.narrow(block, slots)) continue;
-      listed?.forEach((bits, word) => (slots[word] &= ~bits));
-      forEachSlot(slots, (slot) => {
-        const gap = nearestTo ? squaredGapToMiddle(block, slot, nearestTo) : 0;
-        if (gap > reach || !filter.accepts(block, slot)) return true;
-        keepBest(best, { visit, slot, gap }, room);
-        // In number order nothing later can do better.
-        if (best.length === room) reach = nearestTo ? best[room - 1].gap : -1;
-        return reach >= 0;
-      });
+      // Sorting by distance weighs thousands of parcels, so nothing is called for one that is too far.
+      const { boxes } = block;
+      for (let word = 0; word < SLOT_WORDS && reach >= 0; word++) {
+        let bits = listed ? slots[word] & ~listed[word] : slots[word];
+        for (let slot = word * 32; bits !== 0; bits >>>= 1, slot++) {
+          if ((bits & 1) === 0) continue;
+          let gap = 0;
+          if (nearestTo) {
+            const dE = (boxes[slot * 4] + boxes[slot * 4 + 2]) / 2 - fromE;
+            gap = dE * dE;
+            if (gap > reach) continue;
+            const dN = (boxes[slot * 4 + 1] + boxes[slot * 4 + 3]) / 2 - fromN;
+            gap += dN * dN;
+          }
+          if (gap > reach || !filter.accepts(block, slot)) continue;
+          keepBest(best, { visit, slot, gap }, room);
+          // In number order nothing later can do better.
+          if (best.length === room) reach = nearestTo ? best[room - 1].gap : -1;
+        }
+      }
     }
     return best;
   }
