@@ -86,6 +86,11 @@ describe('thousands parted by the separator', () => {
     expect(pointsOf(reading)).toEqual(POINTS.map(([, ...rest]) => [undefined, ...rest]));
   });
 
+  test('a numeric code between a height and another value is no thousand', async () => {
+    const reading = await readList('ID,E,N,H,Code,Chainage\n1,5000.12,6000.34,100.123,2,200.456');
+    expect(pointsOf(reading)).toEqual([['1', 5000.12, 6000.34, 100.123, '2']]);
+  });
+
   test('a row without decimals is listed, not guessed', async () => {
     const reading = await readList(`${SPACED}\n104 412 400 5 318 600 312.45 BM`);
     expect(pointsOf(reading)).toEqual(POINTS);

@@ -1,4 +1,4 @@
-import { shareOf } from './cells';
+import { isFineValue, shareOf } from './cells';
 import { isDataRow } from './header';
 import { SPACES, type Row } from './row';
 
@@ -11,6 +11,7 @@ const lastGroupAfter = (cells: string[], start: number): number =>
 /** Where the two coordinates end, if nothing but the second one's thousands lies between. */
 function endsOf(cells: string[]): [number, number] | undefined {
   const first = lastGroupAfter(cells, 0);
+  if (cells.findIndex(isFineValue) !== first) return undefined;
   const second = lastGroupAfter(cells, first);
   const between = cells.slice(first + 1, second).join(' ');
   return first > 0 && second > 0 && LEADING_GROUPS.test(between) ? [first, second] : undefined;
