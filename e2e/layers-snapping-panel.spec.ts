@@ -67,6 +67,23 @@ test('style and visibility show on the canvas, and are kept after a restart', as
   await expect(radio(page, 'Magenta')).toBeChecked();
 });
 
+test('entities with a colour of their own are counted, and made to follow the layer', async ({
+  page,
+}) => {
+  const { name, text } = millLane();
+  const greenBuildings = text.replaceAll('8\nBuildings\n', '8\nBuildings\n62\n3\n');
+  await importProject(page, { name, text: greenBuildings }, { epsg: 32633 });
+  await openLayers(page);
+  await openLayer(page, 'Buildings');
+  await radio(page, 'Magenta').tap();
+  await expect(page.getByText('6 entities have a style of their own')).toBeVisible();
+  await button(page, 'Use the layer’s style').tap();
+  await expect(page.getByText('6 entities now follow their layer.')).toBeVisible();
+  await expect(button(page, 'Use the layer’s style')).toBeHidden();
+  await button(page, 'Zoom to').tap();
+  await expect.poll(() => pixelsOf(page, MAGENTA)).toBeGreaterThan(200);
+});
+
 test('drawing on a hidden, locked layer is explained and fixed in one tap', async ({ page }) => {
   await importStreet(page);
   await activateLayer(page, 'Parcels');

@@ -71,6 +71,13 @@ export const layers = {
     mergeTitle: 'Move everything to',
     delete: 'Delete layer',
   },
+  ownStyles: {
+    count_one: '{{count}} entity has a style of its own, which comes before the layer’s.',
+    count_other: '{{count}} entities have a style of their own, which comes before the layer’s.',
+    drop: 'Use the layer’s style',
+    dropped_one: '{{count}} entity now follows its layer.',
+    dropped_other: '{{count}} entities now follow their layer.',
+  },
   style: {
     follow: 'Follow the layer',
     color: 'Colour',

@@ -10,6 +10,7 @@ import { askAboutContents, deleteLayer, mergeLayer } from '@/store/layerRemoval'
 import { useProjectStore } from '@/store/projectStore';
 import { LayerFlag } from './LayerFlag';
 import { RenameLayerSheet } from './LayerNameSheets';
+import { LayerOwnStyles } from './LayerOwnStyles';
 import { LayerShortcuts, type LayerShortcutsProps } from './LayerShortcuts';
 import { LayerLines, LayerPoints } from './LayerStyleSections';
 
@@ -53,6 +54,7 @@ export function LayerDetailsSheet({ onClose, ...shortcuts }: Props): ReactElemen
       <Card className="p-3">
         <ColorChoice value={layer.color} onChange={(color) => changeLayer(layer.id, { color })} />
       </Card>
+      <LayerOwnStyles layer={layer} />
       {SECTIONS.map(({ name, icon, Content }) => (
         <DetailSection
           key={name}

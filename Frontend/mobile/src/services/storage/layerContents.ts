@@ -45,6 +45,17 @@ export async function readLayerEntityIds(database: Database, layerId: string): P
   return pages.flat();
 }
 
+/** The layer's entities that override some of its style. */
+export async function readOwnStyledIds(database: Database, layerId: string): Promise<string[]> {
+  const pages: string[][] = [];
+  for await (const ids of idPages(database, layerId)) {
+    const query = `SELECT json_quote(id) AS data FROM entities
+      WHERE ${AMONG_IDS} AND json_extract(entities.data, '$.style') <> '{}'`;
+    pages.push(await database.read((sql) => selectJson<string>(sql, query, [JSON.stringify(ids)])));
+  }
+  return pages.flat();
+}
+
 /** Every attribute name that an entity of the layer has, in alphabetical order. */
 export async function readAttributeNames(database: Database, layerId: string): Promise<string[]> {
   const names = new Set<string>();
