@@ -139,6 +139,11 @@ test('field checks 1 and 24: both areas are named, and a picked corner is staked
     await expect(text(page, `${figure} m²`)).toBeVisible();
   }
 
+  const scale = page.getByRole('img', { name: /^Scale bar/ });
+  const before = await scale.innerText();
+  await button(page, 'Zoom in').click();
+  await expect(scale).not.toHaveText(before);
+
   await button(page, 'Export corners and sides').click();
   const download = page.waitForEvent('download');
   await button(page, /^CSV/).click();

@@ -63,6 +63,6 @@ export function publicFields(
       value.trim() !== '' &&
       !isPrivate(name) &&
       !holdsOwner(value) &&
-      !(CAPTION.test(name) && repeatsPrivate(value)),
+      !(CAPTION.test(name) && (namesOwner(value) || repeatsPrivate(value))),
   );
 }

@@ -188,6 +188,7 @@ describe('owners', () => {
         parties: JSON.stringify([{ eigenaar: name }]),
         description: `<td>Malik</td><td>${name}</td>`,
         name: `Lot of ${name.toUpperCase()}`,
+        note: 'Eigentümerin Ann Quill',
         use: i ? 'garden' : 'yard',
       }),
     );

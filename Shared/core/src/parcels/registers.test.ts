@@ -27,6 +27,8 @@ test.each([
   [{ Zähler: '12', Nenner: '' }, '12', undefined],
   [
     {
+      kadastraleGemeenteCode: '34',
+      kadastraleGemeenteWaarde: 'Almere',
       AKRKadastraleGemeenteCodeWaarde: 'AMR04',
       sectie: 'B',
       perceelnummer: '2298',

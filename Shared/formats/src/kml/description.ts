@@ -1,3 +1,5 @@
+import { proposeParcelFields } from '@cad-gis-field/core/parcels';
+import { isOwnerField } from '@cad-gis-field/core/parcelSearch';
 import type { KmlElement } from './element';
 
 const SIGNS: Record<string, string> = {
@@ -43,6 +45,14 @@ interface Cell {
   isHeading: boolean;
 }
 
+/** A register's headings in plain cells. Read as pairs, they would file an owner under any name. */
+function isRegisterHeading(texts: string[]): boolean {
+  if (texts.length < 2 || /^\d/.test(texts[1])) return false;
+  const { number } = proposeParcelFields(new Map(texts.map((text) => [text, [text]])));
+  const isField = (text: string): boolean => number.includes(text) || isOwnerField(text);
+  return number.length > 0 && texts.some((text, column) => column % 2 === 1 && isField(text));
+}
+
 /** Sorts a description's text into table cells and the rest, a tag at a time. */
 class TableReader {
   private text = '';
@@ -83,7 +93,8 @@ class TableReader {
     this.cell = undefined;
     if (texts.length === 0) return;
     const namesColumns = !/^(field|attribute|property|key)( ?name)?$/i.test(texts[0]);
-    if (texts.length > 1 && cells.every((cell) => cell.isHeading)) {
+    const marked = texts.length > 1 && cells.every((cell) => cell.isHeading);
+    if (marked || (!headings && fields.length === 0 && isRegisterHeading(texts))) {
       this.headings = namesColumns ? texts : undefined;
     } else if (headings?.length === texts.length && !cells[0].isHeading) {
       texts.forEach((value, column) => fields.push([headings[column], value]));

@@ -90,6 +90,19 @@ describe('placemarks', () => {
     },
   );
 
+  it.each([
+    [{ APN: '12-7', Owner: 'Ann Quill' }],
+    [{ Owner: 'Ann Quill', APN: '12-7' }],
+    [{ Ada: '104', ParselNo: '7', Malik: 'Ann Quill' }],
+  ])("reads a register's headings in plain cells as columns: %j", async (fields) => {
+    const rows = [Object.keys(fields), Object.values(fields)].map(
+      (row) => `<tr><td>${row.join('<td>')}`,
+    );
+    const html = `<![CDATA[<table>${rows.join('')}</table>]]>`;
+    const { attributes } = await readOne(`<description>${html}</description>${point()}`);
+    expect(attributes).toEqual(fields);
+  });
+
   it('keeps extended data as written, and a description as plain text', async () => {
     const entity =
       await readOne(`<name>P1</name><description><![CDATA[<b>Iron</b> pin &amp; cap]]></description>

@@ -9,6 +9,7 @@ import { ActiveLayerPill } from '@/components/layers/ActiveLayerPill';
 import { AccuracyPill } from '@/components/position/AccuracyPill';
 import { useLivePosition } from '@/hooks/useLivePosition';
 import { useWayMarks } from '@/hooks/useWayMarks';
+import { PanelZoom } from '@/screens/parcels/panel/PanelZoom';
 import { usePanelCanvas } from '@/screens/parcels/panel/usePanelCanvas';
 import { useDrawingStore } from '@/store/drawing/drawingStore';
 import { wantsVertex } from '@/store/drawing/vertexInput';
@@ -51,6 +52,7 @@ export function DrawingView({ camera, panelFeature, onLayers }: Props): ReactEle
       onTouch={panel?.onTouch ?? onCanvasTouch}
       aims={!crosshair}
     >
+      {panel && <PanelZoom camera={camera} />}
       {!panel && (
         <>
           {/* The loupe may need the top of the canvas. */}

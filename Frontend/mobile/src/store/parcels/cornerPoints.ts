@@ -40,18 +40,18 @@ export async function readCorners(project: Project, { entity }: Feature): Promis
 }
 
 function cornerName({ parcel }: Feature, number: number): string {
-  const values = { number, parcel: parcel?.parcelNumber };
+  const values = { number, parcel: parcel?.parcelNumber ?? '' };
   return i18n.t(parcel ? 'parcelPanel.cornerOf' : 'parcelPanel.corner', values);
 }
 
-/** Whose corner a description says its point is. Undefined for one that the user wrote. */
-function parcelNamedIn(description: string): string | undefined {
+/** Which corner a description says its point is. Undefined for one that the user wrote. */
+function cornerNamedIn(description: string): { parcel: string; number: string } | undefined {
   const number = /\d+$/.exec(description)?.[0];
-  const [former, current] = (['formerCornerOf', 'cornerOf'] as const).map((key) =>
-    i18n.t(`parcelPanel.${key}`, { number, parcel: '' }),
-  );
-  const ending = [former, current].find((one) => number && description.endsWith(one));
-  return ending && description.slice(0, -ending.length);
+  if (!number) return undefined;
+  const ending = (['formerCornerOf', 'cornerOf'] as const)
+    .map((key): string => i18n.t(`parcelPanel.${key}`, { number, parcel: '' }))
+    .find((one) => description.endsWith(one));
+  return ending ? { parcel: description.slice(0, -ending.length), number } : undefined;
 }
 
 /**
@@ -65,20 +65,20 @@ async function renameEarlier(
   layerId: string,
 ): Promise<Change> {
   const own = feature.parcel?.parcelNumber;
+  if (own === undefined) return [];
   const numbers = new Map(corners.map(({ recordId, number }) => [recordId, number]));
   const ids = await readLayerEntityIds(localDatabase, layerId);
   const edits: Change = [];
   for (const earlier of await readFeatures(localDatabase, ids)) {
     const { point } = earlier;
-    const parcel = point && parcelNamedIn(point.description);
-    if (!point || parcel === undefined || own === undefined) continue;
+    const named = point && cornerNamedIn(point.description);
+    if (!point || !named) continue;
     const rename = (description: string): void =>
       void edits.push(...changeFeature(earlier, { point: { description } }));
     const number = numbers.get(point.id);
     if (number) rename(cornerName(feature, number));
-    else if (parcel === own && !(await isCornerOf(project, own, [point.e, point.n]))) {
-      const former = /\d+$/.exec(point.description)?.[0];
-      rename(i18n.t('parcelPanel.formerCornerOf', { number: former, parcel }));
+    else if (named.parcel === own && !(await isCornerOf(project, own, [point.e, point.n]))) {
+      rename(i18n.t('parcelPanel.formerCornerOf', named));
     }
   }
   return edits;

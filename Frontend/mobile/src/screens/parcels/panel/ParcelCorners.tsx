@@ -1,9 +1,10 @@
+import { cornersOf } from '@cad-gis-field/core/boundary';
 import type { Feature } from '@cad-gis-field/core/editing';
 import type { Grid, Project } from '@cad-gis-field/core/model';
 import { formatBearing, formatFixed } from '@cad-gis-field/core/values';
 import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ErrorBanner, Text } from '@/components';
@@ -78,12 +79,15 @@ export function ParcelCorners(props: { project: Project; feature: Feature }): Re
     queryFn: () => readCorners(project, feature),
     gcTime: 0,
   });
+  // The corners show at once, and their points' IDs when these have been looked up.
+  const { entity } = feature;
+  const corners = useMemo(() => (entity.type === 'polygon' ? cornersOf(entity) : []), [entity]);
   return (
     <FlashList
-      data={data ?? []}
+      data={data ?? corners}
       keyExtractor={({ number }) => String(number)}
       renderItem={({ item }) => <CornerRow corner={item} grid={project} />}
-      ListEmptyComponent={<ErrorBanner error={error} />}
+      ListHeaderComponent={<ErrorBanner error={error} />}
     />
   );
 }

@@ -32,7 +32,7 @@ export function ParcelPanel({ project, feature }: Props): ReactElement {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
   const { id, corner: picked } = useParcelPanelStore();
-  const firstTab = feature.parcel ? 'attributes' : 'corners';
+  const firstTab = Object.keys(feature.entity.attributes).length > 0 ? 'attributes' : 'corners';
   const [tab, setTab] = useState<Tab | undefined>(height < TALL_SCREEN ? undefined : firstTab);
   const [busy, setBusy] = useState(false);
   const figures = useMemo(() => areaFigures(feature, project), [feature, project]);

@@ -15,7 +15,7 @@ export interface CardFacts {
   use?: string;
   /** Where it is, which tells apart parcels of one number. */
   places: string[];
-  /** A field that matched, where nothing else on the card shows why it is listed. */
+  /** A field that matched, where the rest of the card does not show all that was typed. */
   reason?: [field: string, value: string];
 }
 
@@ -27,14 +27,17 @@ export function cardFacts(
   const fields = publicFields(attributes, privateFields).filter(([, v]) => v !== parcelNumber);
   const named = (pattern: RegExp): string | undefined =>
     fields.find(([name]) => pattern.test(foldText(name)))?.[1];
-  const matches = (text: string): boolean => highlightRanges(text, sought).length > 0;
+  const matches = (text: string, needles: string[]): boolean =>
+    highlightRanges(text, needles).length > 0;
 
   const use = named(USE);
   const known = [...new Set(PLACES.flatMap((pattern) => named(pattern) ?? []))];
   // With no field known to be a place, words tell more than codes and dates.
   const worded = fields.map(([, v]) => v).filter((v) => v !== use && /^\D{4}/.test(v));
   const places = (known.length > 0 ? known : worded).slice(0, 2);
-  const explained = [parcelNumber, ...places].some(matches);
-  const reason = explained ? undefined : fields.find(([, value]) => matches(value));
+  const unexplained = sought.filter(
+    (needle) => ![parcelNumber, ...places].some((text) => matches(text, [needle])),
+  );
+  const reason = fields.find(([, value]) => matches(value, unexplained));
   return { use, places, reason };
 }
