@@ -3,10 +3,16 @@ import { MIGRATIONS } from './migrations';
 
 type SqlValue = string | number | null | Uint8Array;
 
+interface Statement {
+  executeAsync(params: SqlValue[]): Promise<{ changes: number }>;
+  finalizeAsync(): Promise<void>;
+}
+
 /** The part of expo-sqlite's connection that works on phones and in the browser alike. */
 export interface Sql {
   execAsync(source: string): Promise<void>;
-  runAsync(source: string, params: SqlValue[]): Promise<{ changes: number }>;
+  runAsync(source: string, params: SqlValue[]): Promise<unknown>;
+  prepareAsync(source: string): Promise<Statement>;
   getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
 }
 
@@ -61,6 +67,13 @@ function reportingFailedWrites(sql: Sql): Sql {
   return {
     execAsync: (source) => sql.execAsync(source).catch(failed),
     runAsync: (source, params) => sql.runAsync(source, params).catch(failed),
+    async prepareAsync(source) {
+      const statement = await sql.prepareAsync(source).catch(failed);
+      return {
+        executeAsync: (params) => statement.executeAsync(params).catch(failed),
+        finalizeAsync: () => statement.finalizeAsync().catch(failed),
+      };
+    },
     getAllAsync: <Row>(source: string, params: SqlValue[]) =>
       sql.getAllAsync<Row>(source, params).catch(failed),
   };

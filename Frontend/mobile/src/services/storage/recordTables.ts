@@ -72,23 +72,13 @@ export function rowOf<T extends Table>(table: T, record: Records[T]): string {
   return `${JSON.stringify(key)}:${JSON.stringify(record)}`;
 }
 
-/** Stores what `rowOf` made, and gives how many rows were written. */
-export async function writeRows(
-  sql: Sql,
-  table: Table,
-  projectId: string,
-  rows: string[],
-  existing: 'keep' | 'replace',
-): Promise<number> {
+/** Takes a project's id, and an object of what `rowOf` made. */
+export function insertQuery(table: Table, existing: 'keep' | 'replace'): string {
   const { name, columns: searchColumns } = TABLES[table];
   const columns = ['id', 'deleted', ...searchColumns];
   const changed = [...columns.slice(1), 'data'].map((column) => `${column} = excluded.${column}`);
-  const { changes } = await sql.runAsync(
-    `INSERT INTO ${name} (project_id, ${columns.join()}, data)
-     SELECT ?, ${columns.map((_, position) => `key ->> ${position}`).join()}, value
-     FROM json_each(?) WHERE true
-     ON CONFLICT (id) DO ${existing === 'keep' ? 'NOTHING' : `UPDATE SET ${changed.join()}`}`,
-    [projectId, `{${rows.join()}}`],
-  );
-  return changes;
+  return `INSERT INTO ${name} (project_id, ${columns.join()}, data)
+    SELECT ?, ${columns.map((_, position) => `key ->> ${position}`).join()}, value
+    FROM json_each(?) WHERE true
+    ON CONFLICT (id) DO ${existing === 'keep' ? 'NOTHING' : `UPDATE SET ${changed.join()}`}`;
 }

@@ -9,7 +9,12 @@ import { connectSqlite } from './testing/expoSqlite';
 function delayedSqlite() {
   const sql = connectSqlite();
   const pause = () => new Promise((resume) => setTimeout(resume, 5));
-  return { ...sql, pause, runAsync: (...args) => pause().then(() => sql.runAsync(...args)) };
+  async function prepareAsync(source) {
+    const statement = await sql.prepareAsync(source);
+    const executeAsync = (params) => pause().then(() => statement.executeAsync(params));
+    return { ...statement, executeAsync };
+  }
+  return { ...sql, pause, prepareAsync };
 }
 
 const manyPoints = (point) =>

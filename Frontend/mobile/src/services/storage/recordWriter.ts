@@ -1,13 +1,12 @@
 import { editProblem, type Records, type Table } from '@cad-gis-field/core/editing';
 import type { Sql } from './database';
-import { rowOf, selectById, writeRows } from './recordTables';
+import { insertQuery, rowOf, selectById } from './recordTables';
 
 const CHARACTERS_PER_WRITE = 1_000_000;
 
 /** Writes a change's records. SQLite stores one lot of new ones while the next is being made. */
 export class RecordWriter {
-  private waiting = new Map<Table, string[]>();
-  private characters = 0;
+  private readonly waiting = new Map<Table, { rows: string[]; characters: number }>();
   private writing: Promise<void> = Promise.resolve();
 
   private constructor(
@@ -24,7 +23,7 @@ export class RecordWriter {
     const writer = new RecordWriter(sql, projectId);
     try {
       await work(writer);
-      await writer.send();
+      await writer.drain();
     } finally {
       await writer.writing;
     }
@@ -32,14 +31,14 @@ export class RecordWriter {
 
   /** Where an id is taken, this or a later call rejects. */
   async add<T extends Table>(table: T, records: Records[T][]): Promise<void> {
-    const rows = this.waiting.get(table) ?? [];
-    this.waiting.set(table, rows);
+    const lot = this.waiting.get(table) ?? { rows: [], characters: 0 };
+    this.waiting.set(table, lot);
     for (const record of records) {
       const row = rowOf(table, record);
-      rows.push(row);
-      this.characters += row.length;
+      lot.rows.push(row);
+      lot.characters += row.length;
     }
-    if (this.characters >= CHARACTERS_PER_WRITE) await this.send();
+    if (lot.characters >= CHARACTERS_PER_WRITE) await this.send(table, lot.rows);
   }
 
   async stored<T extends Table>(table: T, ids: string[]): Promise<Records[T][]> {
@@ -50,28 +49,30 @@ export class RecordWriter {
   async replace<T extends Table>(table: T, records: Records[T][]): Promise<void> {
     await this.drain();
     const rows = records.map((record) => rowOf(table, record));
-    await writeRows(this.sql, table, this.projectId, rows, 'replace');
+    await this.sql.runAsync(insertQuery(table, 'replace'), this.paramsOf(rows));
   }
 
   private async drain(): Promise<void> {
-    await this.send();
+    for (const [table, { rows }] of this.waiting) await this.send(table, rows);
     await this.writing;
   }
 
-  /** Starts on what is waiting, once the write before it has succeeded. */
-  private async send(): Promise<void> {
+  /** Resolves once SQLite has the rows in hand, which is after the write before has succeeded. */
+  private async send(table: Table, rows: string[]): Promise<void> {
+    this.waiting.delete(table);
     await this.writing;
-    this.writing = this.insert(this.waiting);
+    const statement = await this.sql.prepareAsync(insertQuery(table, 'keep'));
+    this.writing = statement
+      .executeAsync(this.paramsOf(rows))
+      .finally(() => statement.finalizeAsync())
+      .then(({ changes }) => {
+        if (changes < rows.length) throw editProblem('stale');
+      });
     // Its failure is reported by whichever call waits for it next.
     this.writing.catch(() => undefined);
-    this.waiting = new Map();
-    this.characters = 0;
   }
 
-  private async insert(lot: Map<Table, string[]>): Promise<void> {
-    for (const [table, rows] of lot) {
-      const written = await writeRows(this.sql, table, this.projectId, rows, 'keep');
-      if (written < rows.length) throw editProblem('stale');
-    }
+  private paramsOf(rows: string[]): string[] {
+    return [this.projectId, `{${rows.join()}}`];
   }
 }

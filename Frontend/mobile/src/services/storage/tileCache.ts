@@ -19,7 +19,7 @@ interface Entry {
 
 type LayerFilter = (layerId: string) => boolean;
 
-const TILES_PER_TRANSACTION = 24;
+const TILES_PER_TRANSACTION = 12;
 const TILES_PER_READ = 32;
 /** Beyond this, tiles out of view are dropped from memory. */
 const MEMORY_BYTES = 96 * 1024 * 1024;

@@ -10,6 +10,13 @@ export function connectSqlite(file = ':memory:'): Sql & { native: BetterSqlite.D
     native,
     execAsync: async (source) => void native.exec(source),
     runAsync: async (source, params) => native.prepare(source).run(bound(params)),
+    async prepareAsync(source) {
+      const statement = native.prepare(source);
+      return {
+        executeAsync: async (params) => statement.run(bound(params)),
+        finalizeAsync: async () => undefined,
+      };
+    },
     getAllAsync: async <Row>(source: string, params: unknown[]) =>
       native.prepare(source).all(bound(params)) as Row[],
   };
