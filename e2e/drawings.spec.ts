@@ -11,6 +11,7 @@ import {
   startImport,
   startMerge,
 } from './support/import';
+import { switchLayer } from './support/layers';
 import { button } from './support/projects';
 
 const [E, N] = [500000, 5000000];
@@ -91,6 +92,16 @@ test('a merge joins layers by name, shows the new data, and is undone in one ste
   await expectLayers(page, { BOUNDARY: 3, KERB: 3, TREES: 1, FENCE: 1 });
   await button(page, 'Undo').click();
   await expectLayers(page, { BOUNDARY: 3, KERB: 2, TREES: 1 });
+});
+
+test('a merge says beforehand where its layer is hidden or locked', async ({ page }) => {
+  await importProject(page, SITE_PLAN, { epsg: 32633 });
+  await switchLayer(page, 'Hide', 'KERB');
+  await switchLayer(page, 'Lock', 'TREES');
+  await startMerge(page);
+  await chooseFile(page, SITE_PLAN);
+  await expect(layerChoice(page, 'KERB')).toContainText('Joins a hidden layer');
+  await expect(layerChoice(page, 'TREES')).toContainText('Joins a locked layer');
 });
 
 test('field check 26: the unit shows as a size, is asked for where unstated, and can be changed', async ({

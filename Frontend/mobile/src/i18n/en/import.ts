@@ -159,6 +159,8 @@ export const importing = {
     all: 'Take all',
     none: 'Take none',
     joins: 'Joins the project’s layer',
+    joinsHidden: 'Joins a hidden layer. Show it in Layers to see these',
+    joinsLocked: 'Joins a locked layer. Unlock it first, or leave this out',
     hidden: 'Hidden in the file',
     locked: 'Locked in the file',
     noneChosen: 'Choose at least one layer.',
@@ -166,6 +168,7 @@ export const importing = {
   skipped: {
     title_one: '{{count, number}} object is skipped',
     title_other: '{{count, number}} objects are skipped',
+    hint: 'These are not part of the plan, have no usable shape in it, or are of a kind that is not imported.',
   },
   badRows: {
     title_one: '{{count, number}} row cannot be read',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, CountDisc, DetailSection } from '@/components';
 import { CheckRow } from '@/components/CheckRow';
 import { setImportOptions, useImportStore } from '@/store/importStore';
+import { isLayerVisible, useProjectStore } from '@/store/projectStore';
 import { PagedRows } from './PagedRows';
 import { countText } from './wording';
 
@@ -18,10 +19,16 @@ const FEW_LAYERS = 3;
 export function ImportLayers({ layers, projectLayers }: Props): ReactElement {
   const { t } = useTranslation();
   const leftOut = useImportStore((state) => state.leftOut);
+  const personal = useProjectStore((state) => state.personal);
   const allTaken = leftOut.length === 0;
 
   function noteOf({ name, visible, locked }: PreviewLayer): string | undefined {
-    if (layerJoined(projectLayers, name)) return t('import.layers.joins');
+    const joined = layerJoined(projectLayers, name);
+    if (joined?.locked) return t('import.layers.joinsLocked');
+    if (joined) {
+      const isShown = isLayerVisible(joined, personal);
+      return t(isShown ? 'import.layers.joins' : 'import.layers.joinsHidden');
+    }
     if (visible === false) return t('import.layers.hidden');
     return locked ? t('import.layers.locked') : undefined;
   }

@@ -35,6 +35,7 @@ export function ImportOmissions({ preview }: { preview: Preview }): ReactElement
     <>
       {skippedTitle && (
         <DetailSection icon="eye-off-outline" title={skippedTitle}>
+          <Text className="text-sm text-ink-soft">{t('import.skipped.hint')}</Text>
           <PagedRows items={skipped} renderItem={typeRow} />
         </DetailSection>
       )}
