@@ -17,6 +17,7 @@ import {
 import { z } from 'zod';
 import { attributeRows, attributesField } from '@/components/forms/attributeRows';
 import { i18n } from '@/i18n';
+import { areaField } from '@/screens/parcels/areaField';
 
 /** Longer outlines are edited on the drawing, a vertex at a time. */
 const MAX_FORM_VERTICES = 500;
@@ -37,7 +38,7 @@ export const propertiesSchema = z
     attributes: attributesField,
     parcelNumber: z.string().trim(),
     /** In square project units. */
-    registeredArea: optionalDecimalField.refine((area) => area === undefined || area > 0, {
+    registeredArea: areaField.refine((area) => area === undefined || area > 0, {
       error: () => i18n.t('parcelMaking.byHand.areaNotPositive'),
     }),
   })

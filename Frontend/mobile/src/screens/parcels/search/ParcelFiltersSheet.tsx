@@ -1,17 +1,18 @@
 import { unitName } from '@cad-gis-field/core/crs';
 import type { Grid } from '@cad-gis-field/core/model';
 import type { Facet, ParcelFilters } from '@cad-gis-field/core/parcelSearch';
-import { formatFixed, optionalDecimalField } from '@cad-gis-field/core/values';
+import { formatFixed } from '@cad-gis-field/core/values';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { Chip, Field, FormModal, NumberField, useSavingForm } from '@/components';
 import { i18n } from '@/i18n';
+import { areaField } from '../areaField';
 import { isChosen, toggled } from './filterChoices';
 
 const rangeSchema = z
-  .object({ min: optionalDecimalField, max: optionalDecimalField })
+  .object({ min: areaField, max: areaField })
   .refine(({ min = 0, max = Infinity }) => min <= max, {
     path: ['max'],
     error: () => i18n.t('parcels.filters.backwards'),
