@@ -10,7 +10,8 @@ export const sourceOfBytes = (bytes: Uint8Array): ByteSource => ({
   read: async (start, end) => bytes.subarray(start, end),
 });
 
-const BLOCK_BYTES = 2 * 1024 * 1024;
+/** Larger blocks outlive the young heap, and add up to 60 MB to the peak on a 100 MB file. */
+const BLOCK_BYTES = 256 * 1024;
 
 /** Serves small slices from one large read, since every read of a real file has to be waited for. */
 export function readingAhead(source: ByteSource): ByteSource {
