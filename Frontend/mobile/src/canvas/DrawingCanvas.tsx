@@ -1,6 +1,6 @@
 import canvasFont from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
 import { useIsFocused } from '@react-navigation/native';
-import { Canvas, createPicture, Skia, useTypeface } from '@shopify/react-native-skia';
+import { createPicture, Skia, useTypeface } from '@shopify/react-native-skia';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
@@ -8,7 +8,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { makeMutable } from 'react-native-reanimated';
 import type { Camera } from './camera';
 import { canvasGesture, type CanvasTouch } from './canvasGesture';
-import { FramePicture } from './FramePicture';
+import { FrameCanvas } from './FrameCanvas';
 import type { Mark } from './marks/mark';
 import { PackingStatus } from './PackingStatus';
 import { ScaleBar } from './ScaleBar';
@@ -94,10 +94,10 @@ export function DrawingCanvas({
         >
           {/* A covered canvas has no size in the browser, where Skia then fails to resize. */}
           {focused && (
-            <Canvas style={{ flex: 1 }} colorSpace="srgb">
-              <FramePicture frame={frames.scene} live={camera.live} />
-              <FramePicture frame={frames.marks} live={camera.live} />
-            </Canvas>
+            <>
+              <FrameCanvas frame={frames.scene} live={camera.live} />
+              <FrameCanvas frame={frames.marks} live={camera.live} />
+            </>
           )}
         </View>
       </GestureDetector>

@@ -3,9 +3,10 @@ import type { Coord } from '@cad-gis-field/core/model';
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import { colors } from '@/theme';
 import type { SymbolDrawing } from '@/theme/symbols';
+import { drawSymbol } from '../scene/drawSymbol';
 import { OVERSCAN_PX } from '../scene/sceneRenderer';
 import { CAP_HEIGHT, type Studio } from '../scene/studio';
-import { Tracer, traceSymbol } from '../scene/tracer';
+import { Tracer } from '../scene/tracer';
 import { toPixel, type Pixel, type View } from '../view';
 
 /** Draws ground coordinates in one view's pixels. */
@@ -50,9 +51,9 @@ export class Pen {
     size: number,
     ...paints: SkPaint[]
   ): void {
-    const path = this.studio.newPath();
-    for (const pixel of at) if (pixel) traceSymbol(path, symbol, pixel.x, pixel.y, size);
-    this.studio.drawPath(this.canvas, path, ...paints);
+    for (const paint of paints) {
+      for (const pixel of at) if (pixel) drawSymbol(this.canvas, symbol, pixel, size, paint);
+    }
   }
 
   disc(at: Pixel | undefined, radius: number, ...paints: SkPaint[]): void {

@@ -1,12 +1,13 @@
-import type { Bounds } from '@cad-gis-field/core/geometry';
+import { boundsOfCoords, type Bounds } from '@cad-gis-field/core/geometry';
 import type { LayerStyle } from '@cad-gis-field/core/model';
 import { KIND, type Tile } from '@cad-gis-field/core/tiles';
 import { formatFixed } from '@cad-gis-field/core/values';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { colors } from '@/theme';
 import { inkFor } from '@/theme/ink';
-import { toPixel, type Pixel, type View } from '../view';
+import { toGround, toPixel, type Pixel, type View } from '../view';
 import { LEGIBLE_PX } from './cadText';
+import { holdsOtherPoint } from './crowding';
 import { labelAnchor } from './labelAnchor';
 import { CAP_HEIGHT, type Studio } from './studio';
 import type { LayerLook } from './tilePicture';
@@ -70,6 +71,8 @@ export class Labeller {
       const at = markAt ?? anchor();
       const x = isMark ? at.x + offset : at.x - studio.font.getTextWidth(text) / 2;
       const y = isMark ? at.y - offset / 2 : at.y + CAP_HEIGHT / 2;
+      // Over another point, a label would seem to be that one's.
+      if (isMark && holdsOtherPoint(tile, entity, this.groundUnder(x, y, width))) return false;
       if (!this.claim(x, y, width)) return false;
 
       const ink = inkFor(tile.styles[styleIndexes[entity]].color ?? layer.color);
@@ -77,6 +80,13 @@ export class Labeller {
       canvas.drawText(text, x, y, studio.fill(ink, opacity), studio.font);
       return false;
     });
+  }
+
+  private groundUnder(x: number, baseline: number, width: number): Bounds {
+    const rows = [baseline - CAP_HEIGHT - GAP_PX, baseline + GAP_PX];
+    return boundsOfCoords(
+      rows.flatMap((y) => [toGround(this.view, x - GAP_PX, y), toGround(this.view, x + width, y)]),
+    );
   }
 
   private cellAt(x: number, y: number): number {

@@ -110,6 +110,17 @@ test('labels do not pile up', async () => {
   expect(many.length).toBeLessThan(1.5 * one.length);
 });
 
+test('a label never covers another point', async () => {
+  const point = (e, pointId) => ({
+    type: 'point',
+    geometry: { position: [E + e, N + e / 4] },
+    point: { pointId },
+  });
+  const ink = await inkOf(viewAt(1), [tileOf([point(0, '888888'), point(30, undefined)])]);
+  expect(ink.filter(({ x }) => x > 106 && x < 124)).toEqual([]);
+  expect(ink.some(({ x }) => x > 124)).toBe(true);
+});
+
 test('an edit records only its own tile again', async () => {
   const renderer = newRenderer();
   const [kept, before, after] = [0, 10, 20].map((n) => tileOf([line([E, N + n], [E + 9, N + n])]));

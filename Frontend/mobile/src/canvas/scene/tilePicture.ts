@@ -1,4 +1,4 @@
-import type { Bounds } from '@cad-gis-field/core/geometry';
+import { boundsAround, type Bounds } from '@cad-gis-field/core/geometry';
 import { DEFAULT_LINE_WIDTH } from '@cad-gis-field/core/layers';
 import type { Layer } from '@cad-gis-field/core/model';
 import { KIND, type Tile, type TileStyle } from '@cad-gis-field/core/tiles';
@@ -7,8 +7,10 @@ import { inkFor } from '@/theme/ink';
 import { DEFAULT_POINT_SYMBOL, SYMBOLS } from '@/theme/symbols';
 import { drawCadText, LEGIBLE_PX } from './cadText';
 import type { PixelBox } from './clip';
+import { holdsOtherPoint } from './crowding';
+import { drawSymbol } from './drawSymbol';
 import type { Studio } from './studio';
-import { Tracer, traceSymbol } from './tracer';
+import { Tracer } from './tracer';
 
 export type LayerLook = Pick<Layer, 'id' | 'color' | 'style'>;
 
@@ -22,6 +24,8 @@ export interface TileFraming {
 
 const FILL_OPACITY = 0.16;
 const POINT_PX = 5;
+/** Points whose symbols would merge into a blot are plain dots. */
+const CROWDED_POINT_PX = 1.75;
 const SYMBOL_PX = 9;
 /** Room for a symbol or a wide line on the area's edge. */
 const BLEED_PX = 16;
@@ -33,14 +37,13 @@ interface Batch {
   style: TileStyle;
   ink: string;
   lines: SkPathBuilder;
-  symbols: SkPathBuilder;
   dots: SkPathBuilder;
 }
 
 function drawBatch(
   canvas: SkCanvas,
   studio: Studio,
-  { style, ink, lines, symbols, dots }: Batch,
+  { style, ink, lines, dots }: Batch,
   layer: LayerLook,
   overview: boolean,
 ): void {
@@ -54,7 +57,6 @@ function drawBatch(
     opacity,
   );
   studio.drawPath(canvas, lines, linePaint);
-  studio.drawPath(canvas, symbols, studio.stroke(ink, 1.4, 'solid', opacity));
   studio.drawPath(canvas, dots, studio.stroke(ink, 0, 'solid', opacity));
 }
 
@@ -76,6 +78,13 @@ export function recordTile(
     return specks.size < specks.add(square).size;
   };
 
+  const isCrowded = (entity: number, vertex: number): boolean =>
+    holdsOtherPoint(
+      tile,
+      entity,
+      boundsAround([coords[vertex], coords[vertex + 1]], POINT_PX * scale),
+    );
+
   return studio.record(box, (canvas) => {
     const addMark = (entity: number, batch: Batch): void => {
       const vertex = 2 * tile.firstVertexOf(entity);
@@ -84,11 +93,20 @@ export function recordTile(
         const paint = studio.fill(batch.ink, opacity);
         drawCadText(canvas, studio, tile.detailsOf(entity), at, sizes[entity] / scale, paint);
       } else if (overview) {
-        if (isNewSpeck(at.x, at.y)) traceSymbol(batch.dots, SYMBOLS.cross, at.x, at.y, 1);
+        const { x, y } = at;
+        if (!isNewSpeck(x, y)) return;
+        batch.dots
+          .moveTo(x - 1, y)
+          .lineTo(x + 1, y)
+          .moveTo(x, y - 1)
+          .lineTo(x, y + 1);
+      } else if (kinds[entity] === KIND.point && isCrowded(entity, vertex)) {
+        canvas.drawCircle(at.x, at.y, CROWDED_POINT_PX, studio.fill(batch.ink, opacity));
       } else {
         const { symbolId } = batch.style;
         const size = symbolId ? SYMBOL_PX : POINT_PX;
-        traceSymbol(batch.symbols, SYMBOLS[symbolId ?? pointSymbol], at.x, at.y, size);
+        const paint = studio.stroke(batch.ink, 1.4, 'solid', opacity);
+        drawSymbol(canvas, SYMBOLS[symbolId ?? pointSymbol], at, size, paint);
       }
     };
 
@@ -107,7 +125,6 @@ export function recordTile(
         style,
         ink: inkFor(style.color ?? layer.color),
         lines: studio.newPath(),
-        symbols: studio.newPath(),
         dots: studio.newPath(),
       });
       if (kind === KIND.point || kind === KIND.symbol || kind === KIND.text) {

@@ -1,23 +1,8 @@
 import { KIND, type Tile } from '@cad-gis-field/core/tiles';
 import type { SkPathBuilder } from '@shopify/react-native-skia';
-import type { SymbolDrawing } from '@/theme/symbols';
 import { clipToBox, type PixelBox } from './clip';
 
 const MAX_SAG_PX = 0.15;
-
-function addPolyline(
-  path: SkPathBuilder,
-  points: number[],
-  x: number,
-  y: number,
-  size: number,
-): void {
-  if (points.length === 0) return;
-  path.moveTo(x + points[0] * size, y + points[1] * size);
-  for (let i = 2; i < points.length; i += 2) {
-    path.lineTo(x + points[i] * size, y + points[i + 1] * size);
-  }
-}
 
 /** Turns ground coordinates into a Skia path, in north-up pixels from a local origin. */
 export class Tracer {
@@ -86,7 +71,9 @@ export class Tracer {
       keptX = x;
       keptY = y;
     }
-    addPolyline(path, this.leavesBox ? clipToBox(this.points, this.box) : this.points, 0, 0, 1);
+    const points = this.leavesBox ? clipToBox(this.points, this.box) : this.points;
+    if (points.length > 0) path.moveTo(points[0], points[1]);
+    for (let i = 2; i < points.length; i += 2) path.lineTo(points[i], points[i + 1]);
   }
 
   private add(x: number, y: number): void {
@@ -115,15 +102,4 @@ export class Tracer {
     this.add(x, y);
     this.addArc(x, y, x1, y1, half);
   }
-}
-
-export function traceSymbol(
-  path: SkPathBuilder,
-  { rings, lines }: SymbolDrawing,
-  x: number,
-  y: number,
-  size: number,
-): void {
-  for (const ring of rings) path.addCircle(x, y, ring * size);
-  for (const line of lines) addPolyline(path, line, x, y, size);
 }
