@@ -14,7 +14,8 @@ export const parcels = {
   repeated: 'Repeated number',
   crossed: 'Outline crosses itself',
   area: '{{value}} {{unit}}²',
-  areaTwoReadings: 'This comma could mean thousands or decimals. Leave it out, or use a point.',
+  areaTwoReadings:
+    'This comma could mean thousands or decimals. Type thousands without it, and decimals with a point.',
   away: '{{distance}} away',
   kilometres: '{{value}} km',
   fieldValue: '{{field}}: ',

@@ -99,7 +99,11 @@ test('repeated numbers show their place, sort by distance, and follow a delete a
   await screen.findByText('2 matches');
   await press('Sorted by: Best match');
   await screen.findByRole('button', { name: 'Sorted by: Nearest' });
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  // A list that is only reordered moves its cells and keeps their order in the tree.
+  await search('9');
+  await screen.findByText('No match for “9”');
+  await search('7');
+  await screen.findByText('2 matches');
   expect(screen.getAllByText('Repeated number')).toHaveLength(2);
   const [first, second] = screen.getAllByRole('button', { name: /away/ });
   expect(first).toHaveTextContent(/13 m away.*Bellevue/);
