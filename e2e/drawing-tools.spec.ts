@@ -219,3 +219,22 @@ test('Properties edits geometry, style and attributes, and keeps untouched digit
   await expect(field(page, 'E')).toHaveValue('10.123456');
   await expect(field(page, 'N')).toHaveValue('21.500');
 });
+
+test('on a small phone no button over the drawing hides another', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await takeTool(page, 'Line');
+  for (const name of [
+    'North up',
+    'Go to my position',
+    'Zoom to fit',
+    'Zoom in',
+    'Zoom out',
+    'Vertex here',
+  ]) {
+    await button(page, name).tap({ trial: true });
+  }
+  const scaleBar = page.getByRole('img', { name: /^Scale bar/ });
+  const before = await scaleBar.getAttribute('aria-label');
+  await button(page, 'Zoom out').tap();
+  await expect(scaleBar).not.toHaveAttribute('aria-label', before);
+});

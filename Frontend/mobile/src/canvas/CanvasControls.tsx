@@ -28,39 +28,41 @@ interface Props {
   children?: ReactNode;
 }
 
-/** North, zoom and fit, down the right edge under the thumb. They wrap on a short canvas. */
+/** North, zoom and fit, down the right edge under the thumb. On a short canvas they wrap at the top. */
 export function CanvasControls({ camera, children }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute bottom-2 right-2 top-16 flex-wrap-reverse content-start justify-end gap-2"
-    >
-      <IconButton
-        variant="floating"
-        icon={() => <NorthNeedle camera={camera} />}
-        label={t('drawing.canvas.north')}
-        onPress={() => camera.resetNorth()}
-      />
-      {children}
-      <IconButton
-        variant="floating"
-        icon="scan-outline"
-        label={t('drawing.canvas.fit')}
-        onPress={() => camera.fit(visibleExtent())}
-      />
-      <IconButton
-        variant="floating"
-        icon="add"
-        label={t('drawing.canvas.zoomIn')}
-        onPress={() => camera.zoomBy(2)}
-      />
-      <IconButton
-        variant="floating"
-        icon="remove"
-        label={t('drawing.canvas.zoomOut')}
-        onPress={() => camera.zoomBy(0.5)}
-      />
+    <View pointerEvents="box-none" className="absolute inset-x-2 bottom-2 top-16 justify-end">
+      <View
+        pointerEvents="box-none"
+        className="max-h-[272px] flex-1 flex-wrap-reverse content-start gap-2"
+      >
+        <IconButton
+          variant="floating"
+          icon={() => <NorthNeedle camera={camera} />}
+          label={t('drawing.canvas.north')}
+          onPress={() => camera.resetNorth()}
+        />
+        {children}
+        <IconButton
+          variant="floating"
+          icon="scan-outline"
+          label={t('drawing.canvas.fit')}
+          onPress={() => camera.fit(visibleExtent())}
+        />
+        <IconButton
+          variant="floating"
+          icon="add"
+          label={t('drawing.canvas.zoomIn')}
+          onPress={() => camera.zoomBy(2)}
+        />
+        <IconButton
+          variant="floating"
+          icon="remove"
+          label={t('drawing.canvas.zoomOut')}
+          onPress={() => camera.zoomBy(0.5)}
+        />
+      </View>
     </View>
   );
 }
