@@ -7,7 +7,9 @@ type Mark = '.' | ',';
 export type NumberStyle = Record<Mark, 'decimal' | 'grouping' | 'unknown'>;
 
 const NUMBER =
-  /^'?([+\-−–]?) ?(\d[\d.,'’\s]*|[.,]\d+)(?:[eE]([+-]?\d{1,3}))?(?: ?(m|ft|usft|sft))?$/;
+  /^'?([+\-−–]?) ?(\d[\d.,'’\s]*?|[.,]\d+)(?:[eE]([+-]?\d{1,3}))?(?: ?(m|ft|usft|sft|['’′]))?$/;
+/** Any other suffix is a way of writing feet. */
+const SUFFIX_UNITS: Record<string, DrawingUnit> = { m: 'm', usft: 'ftUS', sft: 'ftUS' };
 const PLAIN = /^(\d*)(?:([.,])(\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*)(?:(?!\2)([.,])(\d+))?$/;
 const EITHER_WAY = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -41,7 +43,7 @@ function takeApart(cell: string): Written | undefined {
   if (!number) return undefined;
   const [, sign, , exponent, suffix] = number;
   const digits = number[2].trimEnd();
-  const unit = suffix === 'usft' || suffix === 'sft' ? 'ftUS' : (suffix as DrawingUnit | undefined);
+  const unit = suffix ? (SUFFIX_UNITS[suffix] ?? 'ft') : undefined;
   const negative = sign !== '' && sign !== '+';
   const plain = PLAIN.exec(digits);
   if (plain) {

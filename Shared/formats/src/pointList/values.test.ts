@@ -139,3 +139,13 @@ describe('latitude and longitude', () => {
     expect((await readList('1,10.125,20.250\n2,15.500,28.375')).geographic).toBe(false);
   });
 });
+
+it('reads a foot mark as feet', async () => {
+  const list = (mark) => `1,538542.57${mark},1455644.371${mark},681.31${mark},I\n`;
+  const [marked, named] = [await readList(list("'")), await readList(list(' ft'))];
+  expect(pointsOf(marked)).toEqual([['1', 538542.57, 1455644.371, 681.31, 'I']]);
+  expect(marked.metresPerUnit).toBe(0.3048);
+  expect(marked.questions).toEqual(
+    named.questions.map((question) => expect.objectContaining({ settled: question.settled })),
+  );
+});
