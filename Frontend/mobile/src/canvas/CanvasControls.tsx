@@ -48,7 +48,7 @@ export function CanvasControls({ camera, children }: Props): ReactElement {
           variant="floating"
           icon="scan-outline"
           label={t('drawing.canvas.fit')}
-          onPress={() => camera.fit(visibleExtent())}
+          onPress={() => camera.fitTightly(visibleExtent())}
         />
         <IconButton
           variant="floating"

@@ -18,12 +18,12 @@ function roundLength(most: number): number {
 }
 
 export function ScaleBar({ camera }: { camera: Camera }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const scale = useStore(camera.seen, (seen) => seen.view.scale);
   const project = useProjectStore((state) => state.project);
   if (!project) return null;
   const length = roundLength(MAX_WIDTH * scale);
-  const text = `${length} ${unitName(project)}`;
+  const text = `${length.toLocaleString(i18n.language, { maximumFractionDigits: 4 })} ${unitName(project)}`;
   return (
     <View
       accessible

@@ -60,6 +60,11 @@ export class Camera {
     else this.show(fitted(this.view, bounds, closestScale));
   }
 
+  /** Fills the screen however small the drawing is, unless it is a single place. */
+  fitTightly(bounds: Bounds): void {
+    this.fit(bounds, bounds[0] === bounds[2] && bounds[1] === bounds[3] ? CLOSE_SCALE : 0);
+  }
+
   centreOn([e, n]: Coord): void {
     this.following = false;
     this.show({ ...this.view, e, n });

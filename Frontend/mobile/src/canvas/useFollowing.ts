@@ -20,7 +20,7 @@ export function useFollowing(camera: Camera, here: Coord | undefined): () => voi
     if (!tilesReady || camera.pointed) return;
     const extent = visibleExtent();
     if (isEmptyBounds(extent)) camera.following = true;
-    else camera.fit(extent);
+    else camera.fitTightly(extent);
   }, [camera, tilesReady]);
 
   useEffect(() => {

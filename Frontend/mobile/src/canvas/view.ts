@@ -95,5 +95,5 @@ export function fitted(view: View, bounds: Bounds, closestScale: number): View {
     (east * cos + north * sin) / (view.width * 0.72),
     (east * sin + north * cos) / (view.height * 0.72),
   );
-  return { ...view, e, n, scale: Math.min(MAX_SCALE, Math.max(needed, closestScale)) };
+  return { ...view, e, n, scale: Math.min(MAX_SCALE, Math.max(needed, closestScale, MIN_SCALE)) };
 }

@@ -1,9 +1,7 @@
-import type { Feature } from '@cad-gis-field/core/editing';
 import type { PointRecord, StakeoutResult } from '@cad-gis-field/core/model';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   localDatabase,
-  readFeatures,
   readPoints,
   readProjectSummaries,
   readStakeoutResults,
@@ -24,11 +22,4 @@ export const useStakeoutResults = (projectId: string): UseQueryResult<StakeoutRe
   useQuery({
     queryKey: queryKeys.stakeoutResults(projectId),
     queryFn: () => readStakeoutResults(localDatabase, projectId),
-  });
-
-export const useFeatures = (ids: string[]): UseQueryResult<Feature[]> =>
-  useQuery({
-    queryKey: [...queryKeys.features, ids],
-    queryFn: () => readFeatures(localDatabase, ids),
-    gcTime: 0,
   });

@@ -1,4 +1,2 @@
 export { pointListReader } from './pointListReader';
-export { readPointRows } from './pointTable';
-export type { Row, TableOptions } from './row';
 export { readColumnName } from './columnName';

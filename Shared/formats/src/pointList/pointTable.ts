@@ -14,7 +14,7 @@ import { statedEpsg } from './header';
 import { layoutOf, type Layout } from './layout';
 import { isRepeatedHeader, isSummary, mayBeData } from './otherRows';
 import { listProblem, reasonFor, type RowFault } from './problems';
-import { isComment, SAMPLE_ROWS, type Row, type TableOptions } from './row';
+import { isComment, type Row, type TableOptions } from './row';
 import { rowReaderFor } from './rowReader';
 import { angleJoinerFor } from './spreadAngles';
 import { numberJoinerFor } from './spreadNumbers';
@@ -118,12 +118,4 @@ export class PointTable {
   private refuse({ line, text }: Row, fault: RowFault): void {
     this.badRows.push({ line, text: text.slice(0, SHOWN_CHARACTERS), reason: reasonFor(fault) });
   }
-}
-
-/** Reads rows that are already split into cells, such as those recognised in a photograph. */
-export function readPointRows(rows: Row[], options: TableOptions, answers: Answers): Reading {
-  const filled = rows.filter(({ cells }) => cells.some(Boolean));
-  const table = new PointTable(filled.slice(0, SAMPLE_ROWS), options, answers);
-  for (const row of filled) table.add(row);
-  return table.finish();
 }

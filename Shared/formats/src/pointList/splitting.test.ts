@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { asksOf, bytesOf, entitiesOf } from '../reader/testing/read';
-import { pointListReader, readPointRows } from '.';
+import { pointListReader } from '.';
 import { faultsOf, pointsOf, readList } from './testing/points';
 
 const A = ['1', 650544.828, 5237514.298, 104.215, 'WALL'];
@@ -146,17 +146,6 @@ describe('rows parted by spaces', () => {
       {},
       { Flag: '3', 'Text 2': 'K' },
     ]);
-  });
-
-  it('reads cells that were split elsewhere by the same rules', () => {
-    const split = ['No E N', '1 10,50 20,50', '2 1O,75 20,75'].map((text, i) => ({
-      line: i + 1,
-      text,
-      cells: text.split(' '),
-    }));
-    const reading = readPointRows(split, { separator: ' ' }, {});
-    expect(pointsOf(reading)).toEqual([['1', 10.5, 20.5, undefined, '']]);
-    expect(faultsOf(reading)).toEqual([[3, 'notNumber']]);
   });
 });
 

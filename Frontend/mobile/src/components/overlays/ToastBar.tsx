@@ -39,10 +39,10 @@ export function ToastBar({ toast }: { toast: Toast }): ReactElement {
     >
       <View
         pointerEvents="box-none"
-        className="min-h-14 w-full max-w-lg flex-row items-center rounded-lg p-1"
+        className="min-h-14 w-full max-w-lg flex-row flex-wrap items-center justify-end rounded-lg p-1"
         style={{ ...shadows.floating, backgroundColor: TONES[tone].fill }}
       >
-        <View pointerEvents="none" className="flex-1 flex-row items-center gap-2 p-2">
+        <View pointerEvents="none" className="min-w-44 flex-1 flex-row items-center gap-2 p-2">
           <Icon name={TONES[tone].icon} size={22} color={colors.white} />
           <Text
             role={tone === 'error' ? 'alert' : 'status'}

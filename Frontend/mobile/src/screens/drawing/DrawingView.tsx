@@ -62,7 +62,9 @@ export function DrawingView({ camera, panelFeature, onLayers }: Props): ReactEle
             style={{ opacity: state.aim?.finger ? 0 : 1 }}
           >
             <ActiveLayerPill onPress={onLayers} />
-            <AccuracyPill />
+            <View className="max-w-[60%]">
+              <AccuracyPill />
+            </View>
           </View>
           <CanvasControls camera={camera}>
             <IconButton

@@ -30,7 +30,7 @@ export function useDrawingCamera(projectId: string, focus: Focus): Camera {
     const { focusId, area } = focus;
     if (focusId || area) closePanel();
     if (focusId) void inOrder(() => showEntity(camera, focusId));
-    else if (area) camera.fit(area);
+    else if (area) camera.fitTightly(area);
   }, [camera, focus]);
 
   useEffect(() => {

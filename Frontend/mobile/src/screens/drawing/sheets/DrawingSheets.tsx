@@ -62,7 +62,7 @@ export function DrawingSheets({ project, camera, sheet, onSheet }: Props): React
       return (
         <LayersSheet
           onClose={close}
-          onZoomTo={(bounds) => camera.fit(bounds)}
+          onZoomTo={(bounds) => camera.fitTightly(bounds)}
           onSelect={(ids) => void inOrder(() => chooseTool('select').then(() => select(ids)))}
         />
       );
