@@ -1,4 +1,4 @@
-import { boundsOfCoords, type Bounds } from '@cad-gis-field/core/geometry';
+import { boundsOfCoords, ringContains, type Bounds } from '@cad-gis-field/core/geometry';
 import type { LayerStyle } from '@cad-gis-field/core/model';
 import { KIND, type Tile } from '@cad-gis-field/core/tiles';
 import { formatFixed } from '@cad-gis-field/core/values';
@@ -73,6 +73,7 @@ export class Labeller {
       const y = isMark ? at.y - offset / 2 : at.y + CAP_HEIGHT / 2;
       // Over another point, a label would seem to be that one's.
       if (isMark && holdsOtherPoint(tile, entity, this.groundUnder(x, y, width))) return false;
+      if (kinds[entity] === KIND.polygon && this.spills(tile, entity, at, x)) return false;
       if (!this.claim(x, y, width)) return false;
 
       const ink = inkFor(tile.styles[styleIndexes[entity]].color ?? layer.color);
@@ -80,6 +81,13 @@ export class Labeller {
       canvas.drawText(text, x, y, studio.fill(ink, opacity), studio.font);
       return false;
     });
+  }
+
+  /** A number that reaches into the next parcel could be read as that one's. */
+  private spills(tile: Tile, entity: number, centre: Pixel, left: number): boolean {
+    const rings = tile.pathsOf(entity);
+    const ends = [left, 2 * centre.x - left].map((x) => toGround(this.view, x, centre.y));
+    return ends.some((end) => !rings.some((ring) => ringContains(ring, end)));
   }
 
   private groundUnder(x: number, baseline: number, width: number): Bounds {

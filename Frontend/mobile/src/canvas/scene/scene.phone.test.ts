@@ -121,6 +121,37 @@ test('a label never covers another point', async () => {
   expect(ink.some(({ x }) => x > 124)).toBe(true);
 });
 
+test("a polygon's label waits until it fits inside", async () => {
+  const strip = (half) => ({
+    type: 'polygon',
+    geometry: {
+      parts: [
+        [
+          {
+            vertices: [
+              [E - half, N - 80],
+              [E + half, N - 80],
+              [E + half, N + 80],
+              [E - half, N + 80],
+            ],
+          },
+        ],
+      ],
+    },
+    attributes: { lot: '888888' },
+  });
+  const layers = [{ ...LAYER, style: { label: 'attribute', labelAttribute: 'lot' } }];
+  const written = async (half) => {
+    const tile = new Tile(
+      'a',
+      packTile([{ entity: { id: '1', style: {}, ...strip(half) } }], 'lot'),
+    );
+    const ink = await inkOf(viewAt(1), [tile], layers);
+    return ink.some(({ x, y }) => Math.abs(x - 100) < 8 && Math.abs(y - 100) < 8);
+  };
+  expect([await written(12), await written(40)]).toEqual([false, true]);
+});
+
 test('an edit records only its own tile again', async () => {
   const renderer = newRenderer();
   const [kept, before, after] = [0, 10, 20].map((n) => tileOf([line([E, N + n], [E + 9, N + n])]));
