@@ -33,6 +33,8 @@ export interface ExpansionSettings {
   tolerance: number;
   /** The unit that heights are labelled in. Like `tolerance`, it is in the reading's unit. */
   labelUnit: number;
+  /** The same unit in metres, for labels that name another. */
+  labelUnitM: number;
 }
 
 export interface Output {
@@ -51,6 +53,7 @@ interface Setting {
   annotation: boolean;
 }
 
+const UNREAD_HEIGHT = 'Height attribute that is not a number';
 const ONE_CELL = { columns: 1, rows: 1, columnSpacing: 0, rowSpacing: 0 };
 /** Counted in entities and vertices. */
 const EFFORT_BETWEEN_PAUSES = 500;
@@ -83,7 +86,7 @@ export class Expansion {
     private readonly settings: ExpansionSettings,
     private readonly output: Output,
   ) {
-    this.surveyBlocks = new SurveyBlocks(settings.labelUnit);
+    this.surveyBlocks = new SurveyBlocks(settings.labelUnit, settings.labelUnitM);
   }
 
   run(entities: CadEntity[]): Work {
@@ -161,6 +164,7 @@ export class Expansion {
       const surveyed = this.surveyBlocks.pointOf(attributes, block, position);
       if (surveyed) {
         this.add(surveyed.point, entity, layer, setting);
+        if (surveyed.hasUnreadHeight) this.output.skip(layer, UNREAD_HEIGHT);
         if (surveyed.beside.length === 0) return;
         [inner, labelled] = [surveyed.beside, [[], []]];
       }

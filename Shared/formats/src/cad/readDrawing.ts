@@ -52,7 +52,7 @@ function* sampleSpread(
     (_, at) => modelSpace[Math.floor((at * modelSpace.length) / length)],
   );
   const boxes: Bounds[] = [];
-  const settings = { transform: IDENTITY, tolerance: Infinity, labelUnit: 1 };
+  const settings = { transform: IDENTITY, tolerance: Infinity, labelUnit: 1, labelUnitM: 1 };
   const add = (_: CadLayer, shape: Shape): void => void boxes.push(shapeBounds(shape));
   const work = new Expansion(blocks, layers, settings, { add, skip: () => {} }).run(sample);
   while (boxes.length < SAMPLE_SHAPES && !work.next().done) yield;
@@ -101,6 +101,7 @@ export async function readDrawing(
     transform: grid?.transform ?? IDENTITY,
     tolerance: toleranceM(grid?.metresPerDrawingUnit ?? groundUnit, spread) / groundUnit,
     labelUnit: labelUnitM(units.value) / (metresPerUnit ?? 1),
+    labelUnitM: labelUnitM(units.value),
   };
 
   const [found, skipped] = [emptyTally(), emptyTally()];

@@ -7,9 +7,10 @@ import {
   samePlace,
 } from '@cad-gis-field/core/geometry';
 import { coordOf, type Coord } from '@cad-gis-field/core/model';
-import { foldText, parseDecimal } from '@cad-gis-field/core/values';
+import { foldText } from '@cad-gis-field/core/values';
 import type { ReadEntity } from '../reader';
 import type { CadAttribute, CadBlock, CadEntity } from './drawing';
+import { parseHeightLabel } from './heightLabel';
 import { drawFigure } from './shapes';
 import { IDENTITY } from './transform';
 
@@ -64,6 +65,8 @@ export interface SurveyedInsert {
   point: ReadEntity;
   /** The block's entities that come in as well, since they may be more than the point's symbol. */
   beside: CadEntity[];
+  /** Its height attribute has digits, but is no number that can be relied on. */
+  hasUnreadHeight: boolean;
 }
 
 /** Tells the blocks that stand for survey points by their attributes. */
@@ -72,7 +75,10 @@ export class SurveyBlocks {
   private readonly marks = new Map<CadBlock, boolean>();
 
   /** `labelUnit` is the unit that heights are labelled in, in the unit of the positions. */
-  constructor(private readonly labelUnit: number) {}
+  constructor(
+    private readonly labelUnit: number,
+    private readonly labelUnitM: number,
+  ) {}
 
   /** The point that an insert at `position` stands for, if it stands for one. */
   pointOf(
@@ -90,7 +96,8 @@ export class SurveyBlocks {
       values.pointId ?? (values.number && this.isMark(block) ? values.number : undefined);
     if (pointId === undefined) return undefined;
     const { description, code = description } = values;
-    const height = this.heightOf(position[2], parseDecimal(values.height ?? ''));
+    const label = parseHeightLabel(values.height ?? '', this.labelUnitM);
+    const height = this.heightOf(position[2], label);
     const point: ReadEntity = {
       type: 'point',
       geometry: { position: coordOf(position[0], position[1], height) },
@@ -98,7 +105,8 @@ export class SurveyBlocks {
     };
     // A pile cap with a number is centred too, and it is the corners that get staked out.
     const isSymbol = values.pointId !== undefined && this.isMark(block);
-    return { point, beside: block && !isSymbol ? apartFromPoint(block) : [] };
+    const hasUnreadHeight = label === undefined && /\d/.test(values.height ?? '');
+    return { point, beside: block && !isSymbol ? apartFromPoint(block) : [], hasUnreadHeight };
   }
 
   /** Survey blocks often lie at 0 with their height in a label, but the label is rounded. */

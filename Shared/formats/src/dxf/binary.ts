@@ -62,7 +62,14 @@ export async function readBinaryAsText(
       hasWideCodes,
     );
     if (used === 0) throw dxfProblem('truncated');
-    start = ended ? source.size : start + used;
+    start += used;
+    if (ended) {
+      // A drawing pasted after this one is passed on too, so that it can be counted.
+      const next = isomorphicDecode(await source.read(start, start + SLICE_BYTES)).indexOf(
+        SENTINEL,
+      );
+      start = next < 0 ? source.size : start + next + SENTINEL.length;
+    }
     await take(isomorphicEncode(lines.join('')), start / source.size);
   }
 }

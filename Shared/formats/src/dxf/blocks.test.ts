@@ -211,6 +211,12 @@ describe('attributes', () => {
     ]);
   });
 
+  it.each(['12.5/11.9', `12'-6"`, '12.5 yd', '1,250 ft', '12.500 mm'])('list the height %j as skipped', async (label) => {
+    const reading = await read(mark, surveyed(0, attribute('PT', '7'), attribute('Z', label)));
+    expect(positions(entitiesOf(reading))).toEqual([[50, 60]]);
+    expect(reading.skipped).toEqual({ 0: { 'Height attribute that is not a number': 1 } });
+  });
+
   it('make a point of a survey block', async () => {
     const values = [attribute('POINT', '101'), attribute('ELEV', '12,35'), attribute('DESC', 'IP')];
     expect(await shapesIn(mark, surveyed(0, values))).toMatchObject([
@@ -225,6 +231,12 @@ describe('attributes', () => {
   it.each([
     ['the exact height over its rounded label', 6, 12.3456, '12.35', [50, 60, 12.3456]],
     ['a label in metres on a drawing in millimetres', 4, 0, '12.5', [50, 60, 12500]],
+    ['a label with its unit', 6, 0, '12.5m', [50, 60, 12.5]],
+    ['a label with a word and a datum', 6, 0, 'RL -1,25 m AHD', [50, 60, -1.25]],
+    ['a label in millimetres', 6, 0, 'H=12500mm', [50, 60, 12.5]],
+    ['a label in feet on a drawing in metres', 6, 0, "100'", [50, 60, 30.48]],
+    ['a label in metres on a drawing in feet', 2, 0, '30.48 M', [50, 60, 100]],
+    ['a label in the foot of the drawing', 21, 0, 'EL. 5000.25 ft', [50, 60, 5000.25]],
     ['no height where there is none', 6, 0, '', [50, 60]],
   ])('give %s', async (_, unit, z, label, position) => {
     const bytes = dxfText(

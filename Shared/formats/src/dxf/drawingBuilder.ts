@@ -55,6 +55,8 @@ export class DrawingBuilder {
   /** What the VERTEX or ATTRIB records that come next belong to. */
   private polyline: { entity: CadEntity; builder: PolylineBuilder } | undefined;
   private insert: InsertFigure | undefined;
+  /** The last record that was not a VERTEX. A hidden or damaged POLYLINE still owns its own. */
+  private lastType = '';
 
   take(record: DxfRecord): void {
     const { type } = record;
@@ -62,6 +64,7 @@ export class DrawingBuilder {
       this.polyline.entity.figure = this.polyline.builder.figure();
       this.polyline = undefined;
     }
+    if (type !== 'VERTEX') this.lastType = type;
     if (type !== 'ATTRIB') this.insert = undefined;
     if (type === 'SECTION') this.openSection(record);
     else if (type === 'ENDSEC' || type === 'EOF') {
@@ -119,7 +122,7 @@ export class DrawingBuilder {
       // Any other definition is only the template of the inserts' own attributes.
       const isConstant = (record.number(70) ?? 0) & CONSTANT_ATTRIBUTE;
       if (isConstant) this.block.constants.push(this.attributeOf(record));
-    } else if (type !== 'VERTEX') this.addEntity(record);
+    } else if (type !== 'VERTEX' || this.lastType !== 'POLYLINE') this.addEntity(record);
   }
 
   private openBlock(record: DxfRecord): void {

@@ -1,5 +1,5 @@
 import { readDrawing } from '../cad';
-import type { Reader } from '../reader';
+import { addToTally, type Reader } from '../reader';
 import { headText } from '../text';
 import { isBinaryDxf } from './binary';
 import { DrawingBuilder } from './drawingBuilder';
@@ -8,6 +8,7 @@ import { RecordScanner } from './recordScanner';
 
 /** The share of the time that goes on parsing; the rest expands blocks and curves. */
 const PARSING_SHARE = 0.85;
+const PASTED = 'Whole drawing after the end marker';
 
 /** Whether the first group after any comments opens a section. */
 function opensSection(text: string): boolean {
@@ -33,6 +34,8 @@ export const dxfReader: Reader = {
     const reading = await readDrawing(builder.finish(), answers, (done) =>
       pace(PARSING_SHARE + done * (1 - PARSING_SHARE)),
     );
+    if (scanner.pastedDrawings > 0)
+      addToTally(reading.skipped, '0', PASTED, scanner.pastedDrawings);
     const questions = [...reading.questions, ...asked];
     return { ...reading, format: 'dxf', badRows: builder.badRows, questions };
   },

@@ -35,12 +35,13 @@ function declaredEncoding(head: Uint8Array, answers: Answers): string | undefine
   return label && (answers.encoding ?? label);
 }
 
-/** Leaves off whatever follows the end marker, and refuses a cut file before it is all read. */
+/** Leaves off any junk after the end marker, and refuses a cut file before it is all read. */
 async function upToEnd(source: ByteSource): Promise<ByteSource> {
   const start = Math.max(0, source.size - EDGE_BYTES);
   const tail = isomorphicDecode(await source.read(start, source.size));
   const marker = /0[ \t]*[\r\n]+[ \t]*(EOF|ENDSEC(?=\s*$))/i.exec(tail);
   if (!marker) throw dxfProblem('truncated');
+  if (/SECTION/i.test(tail.slice(marker.index))) return source;
   const size = start + marker.index + marker[0].length;
   return { size, read: (from, to) => source.read(from, Math.min(to, size)) };
 }

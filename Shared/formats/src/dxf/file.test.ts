@@ -106,6 +106,26 @@ describe('bad input', () => {
     await expect(readBytes(file.subarray(0, 120))).rejects.toThrow('cut short');
   });
 
+  const long = dxfText(entities(Array.from({ length: 9000 }, (_, index) => point(index, 1))));
+  it.each([
+    ['text', clean, clean],
+    ['long', clean, long],
+    ['cut', clean, clean.slice(0, -30)],
+    ['CRLF', clean.replaceAll('\n', '\r\n'), `\x1a${clean.replaceAll('\n', '\r\n')}`],
+    ['binary', binary(drawing, 2), binary(drawing, 2)],
+  ])('counts a %s drawing pasted after the end marker', async (_, first, second) => {
+    const reading = await readBytes(Buffer.concat([Buffer.from(first), Buffer.from(second)]));
+    expect(reading.layers).toEqual((await read(drawing)).layers);
+    expect(reading.skipped).toEqual({ 0: { 'Whole drawing after the end marker': 1 } });
+  });
+
+  it('counts vertices that have no polyline, but not those of a hidden one', async () => {
+    const vertices = [1, 2].map((x) => [0, 'VERTEX', 8, 'Kerb', at(10, x, 0)]);
+    const hidden = [0, 'POLYLINE', 60, 1, vertices, 0, 'SEQEND'];
+    const reading = await read(entities(point(2, 2), vertices, hidden, vertices[0]));
+    expect(reading.skipped).toEqual({ Kerb: { VERTEX: 3 }, 0: { POLYLINE: 1 } });
+  });
+
   it('names the line where groups fall out of step', async () => {
     const file = clean.replace('8\nGrün', 'Grün');
     const line = file.split('\n').indexOf('Grün') + 1;

@@ -14,6 +14,7 @@ const OPENING_LINES = 6;
 const CLOSING_LINES = 4;
 
 const LONGEST_LINE = 1_000_000;
+const ENTITIES_HEADING = /^[ \t]*ENTITIES[ \t]*$/gim;
 
 /** What is done with each group. Handles, markers, comments and extended data are passed over. */
 const USES = STORAGE.map((storage, code) => {
@@ -37,6 +38,8 @@ function intern(known: Map<string, string>, text: string, inCapitals = false): s
  * extrusions, weights and heights, so one handler of ours takes every group from its scanner.
  */
 export class RecordScanner {
+  /** Drawings that follow the end marker. No CAD program reads them, and nor do we. */
+  pastedDrawings = 0;
   private readonly parser = new DxfParser();
   private readonly names = new Map<string, string>();
   private readonly types = new Map<string, string>();
@@ -62,11 +65,11 @@ export class RecordScanner {
   }
 
   push(piece: string): void {
-    if (this.type === 'EOF') return;
     const text = this.unread + piece;
     // A final CR may be half of a CRLF.
     const end = Math.max(text.lastIndexOf('\n'), text.lastIndexOf('\r', text.length - 2)) + 1;
     this.unread = text.slice(end);
+    if (this.type === 'EOF') return this.passOver(text.slice(0, end));
     if (this.unread.length > LONGEST_LINE)
       throw dxfProblem('damaged', { line: this.linesRead + 1 });
     if (end > 0) this.parser.parseSync(OPENING + text.slice(0, end) + CLOSING);
@@ -107,7 +110,10 @@ export class RecordScanner {
           this.endRecord(count);
           count = 0;
           this.type = types.get(lines[at + 1]) ?? intern(types, lines[at + 1], true);
-          if (this.type === 'EOF') break;
+          if (this.type === 'EOF') {
+            this.passOver(lines.slice(at, end).join('\n'));
+            break;
+          }
         }
       } else if (use) {
         const text = lines[at + 1];
@@ -121,6 +127,11 @@ export class RecordScanner {
     this.linesRead += at - OPENING_LINES;
     scanner.rewind((OPENING_LINES - end) / 2);
     scanner.next();
+  }
+
+  private passOver(text: string): void {
+    this.pastedDrawings += text.match(ENTITIES_HEADING)?.length ?? 0;
+    if (this.unread.length > LONGEST_LINE) this.unread = '';
   }
 
   private endRecord(count: number): void {
