@@ -112,10 +112,7 @@ export class Expansion {
         if (quick) {
           const shape = quickShape(quick, transform, tolerance);
           if (shape) this.add(shape, entity, layer, setting);
-        } else {
-          const take = (shape: Shape): void => this.add(shape, entity, layer, setting);
-          yield* drawFigure(figure, transform, tolerance, take);
-        }
+        } else yield* drawFigure(figure, transform, tolerance, this.adder(entity, layer, setting));
       }
       const absent = figure?.kind === 'insert' && this.absentBlock(entity, figure);
       if (absent) this.output.skip(layer, absent);
@@ -123,6 +120,11 @@ export class Expansion {
       else if (entity.lost) for (const part of entity.lost) this.output.skip(layer, part);
       if (++this.effort > EFFORT_BETWEEN_PAUSES) yield this.rest();
     }
+  }
+
+  /** Made apart from the loop, where a closure would cost every entity an allocation. */
+  private adder(entity: CadEntity, layer: CadLayer, setting: Setting): (shape: Shape) => void {
+    return (shape) => this.add(shape, entity, layer, setting);
   }
 
   /** Curves make their vertices only now, so the limits are checked again at each pause. */

@@ -1,6 +1,9 @@
 import type { Coord } from '@cad-gis-field/core/model';
 import { unescapeCharacters } from '../cad';
 
+/** Reused, since a list grown afresh for each entity is slow to make and has spare capacity. */
+const gathered: Coord[] = [];
+
 /** The groups from one code 0 to the next: an entity, a table entry or an object. */
 export class DxfRecord {
   constructor(
@@ -51,17 +54,19 @@ export class DxfRecord {
   points(code: number): Coord[] {
     const { codes } = this;
     const values = this.values as number[];
-    const points: Coord[] = [];
-    for (let at = codes.indexOf(code); at >= 0 && at < codes.length; at++) {
+    const { length } = codes;
+    const yCode = code + 10;
+    const zCode = code + 20;
+    let count = 0;
+    for (let at = codes.indexOf(code); at >= 0 && at < length; at++) {
       if (codes[at] !== code) continue;
-      if (codes[at + 1] !== code + 10) return [];
-      const hasZ = codes[at + 2] === code + 20;
-      points.push(
-        hasZ ? [values[at], values[at + 1], values[at + 2]] : [values[at], values[at + 1]],
-      );
+      if (codes[++at] !== yCode) return [];
+      gathered[count++] =
+        codes[at + 1] === zCode
+          ? [values[at - 1], values[at], values[at + 1]]
+          : [values[at - 1], values[at]];
     }
-    // The copy has no spare capacity, which adds up over a whole town.
-    return points.slice();
+    return gathered.slice(0, count);
   }
 
   /** The groups ahead of the first that has one of these codes. */

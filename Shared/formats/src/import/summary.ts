@@ -8,6 +8,7 @@ import {
   verticesOf,
   type Bounds,
 } from '@cad-gis-field/core/geometry';
+import type { Coord, Path } from '@cad-gis-field/core/model';
 import { addToTally, emptyTally } from '../reader';
 import type { Pace, ReadEntity, Reading, ReadLayer, Tally } from '../reader';
 import { reorient, type Orientation } from './orientation';
@@ -47,12 +48,26 @@ export function plainNumberOf(pointId: string): number {
   return parts?.series === '' ? parts.number : 0;
 }
 
+function anyHeight(vertices: Coord[]): boolean {
+  for (let at = 0; at < vertices.length; at++) if (vertices[at][2]) return true;
+  return false;
+}
+
+const ringsHaveHeights = (rings: Path[]): boolean => rings.some(ringHasHeights);
+const ringHasHeights = (ring: Path): boolean => anyHeight(ring.vertices);
+
+/** Polygons are walked in place, as gathering their vertices shows in the time of a whole town. */
+const hasHeights = (entity: ReadEntity): boolean =>
+  entity.type === 'polygon'
+    ? entity.geometry.parts.some(ringsHaveHeights)
+    : anyHeight(verticesOf(entity));
+
 function add(layer: PreviewLayer, entity: ReadEntity): void {
   layer.entities.push(entity);
   if (entity.type !== 'text' && !entity.annotation) includeShape(layer.bounds, entity);
   if (entity.type === 'point') layer.pointCount++;
   if (entity.type === 'polygon') addSamples(layer.polygonFields, entity.attributes);
-  layer.hasHeights ||= verticesOf(entity).some((vertex) => vertex[2]);
+  layer.hasHeights ||= hasHeights(entity);
 }
 
 /** Takes over the reading's entities, so that they are never held twice. */
