@@ -6,6 +6,9 @@ import type { Sql } from './database';
 /** The `format` of a tile whose records have changed. Any format but today's is packed again. */
 export const DIRTY = 0;
 
+/** Few enough to look up without a visible pause. */
+const CELLS_PER_MARKING = 10_000;
+
 interface CellChanges {
   left: number[];
   entered: number[];
@@ -23,8 +26,12 @@ export async function selectEntityCounts(
   return new Map(rows.map(({ layerId, count }) => [layerId, count]));
 }
 
-async function markCells(sql: Sql, layerId: string, { left, entered }: CellChanges): Promise<void> {
-  const cells = left.concat(entered);
+async function markCells(
+  sql: Sql,
+  layerId: string,
+  cells: number[],
+  change: 1 | -1,
+): Promise<void> {
   const lowest = cells.reduce((a, b) => Math.min(a, b));
   const highest = cells.reduce((a, b) => Math.max(a, b));
   const tiles = await sql.getAllAsync<{ id: number; firstCell: number }>(
@@ -35,10 +42,10 @@ async function markCells(sql: Sql, layerId: string, { left, entered }: CellChang
   );
   const firstCells = tiles.map((tile) => tile.firstCell);
   const growth = new Map<number, number>();
-  cells.forEach((cell, position) => {
+  for (const cell of cells) {
     const { id } = tiles[firstAtLeast(firstCells, cell + 1) - 1];
-    growth.set(id, (growth.get(id) ?? 0) + (position < left.length ? -1 : 1));
-  });
+    growth.set(id, (growth.get(id) ?? 0) + change);
+  }
   await sql.runAsync(
     `UPDATE tiles SET format = ${DIRTY}, entity_count = entity_count + (changed.value ->> 1)
      FROM json_each(?) AS changed WHERE tiles.id = changed.value ->> 0`,
@@ -62,14 +69,21 @@ export class DirtyTiles {
   }
 
   async mark(sql: Sql, projectId: string): Promise<void> {
-    for (const [layerId, changes] of this.byLayer) {
+    for (const [layerId, { left, entered }] of this.byLayer) {
       // A layer starts as one tile over every cell, and splits as it fills.
       await sql.runAsync(
         `INSERT OR IGNORE INTO tiles (project_id, layer_id, first_cell, entity_count, format)
          VALUES (?, ?, 0, 0, ${DIRTY})`,
         [projectId, layerId],
       );
-      await markCells(sql, layerId, changes);
+      for (const [cells, change] of [
+        [left, -1],
+        [entered, 1],
+      ] as const) {
+        for (let start = 0; start < cells.length; start += CELLS_PER_MARKING) {
+          await markCells(sql, layerId, cells.slice(start, start + CELLS_PER_MARKING), change);
+        }
+      }
     }
     for (const layerId of this.relabelledLayerIds) {
       await sql.runAsync(`UPDATE tiles SET format = ${DIRTY} WHERE layer_id = ?`, [layerId]);

@@ -2,11 +2,13 @@ import { addLayer, changeFeature, removeFeature } from '@cad-gis-field/core/edit
 import { boundsAround } from '@cad-gis-field/core/geometry';
 import { APERTURE_PX, findSnap, snapSettingsSchema } from '@cad-gis-field/core/snapping';
 import { anyShape, anyView, expectAsBruteForce } from '@cad-gis-field/core/snapping/testing';
+import { MAX_TILE_WEIGHT } from '@cad-gis-field/core/tiles';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { storedProject } from './testing/drawing';
 import { TileCache } from './tileCache';
+import { repackTiles } from './tilePacking';
 
 async function snapThrough(cache, view, wanted = () => true) {
   const area = boundsAround(view.at, view.radius);
@@ -80,4 +82,21 @@ test('field check 15: a hidden endpoint does not attract, and a locked one does 
     snapThrough(cache, { at: [e, 0], radius: APERTURE_PX, settings }, (id) => id !== hidden.id);
   expect((await tapAt(0)).coord).toEqual([9, 0]);
   expect(await tapAt(-4)).toBeUndefined();
+});
+
+test('a layer that is marked and split in several pages keeps every entity, in light tiles', async () => {
+  const project = await storedProject();
+  // Seven to a cell, so that pages end inside one.
+  const circles = Array.from({ length: 21_000 }, (_, index) =>
+    project.shape({ type: 'circle', geometry: { centre: [2 * (index % 3000), 1], radius: 1 } }),
+  );
+  await project.commit(circles);
+  const listed = () =>
+    project.database.read((sql) => sql.getAllAsync('SELECT entity_count AS count FROM tiles', []));
+  expect(await listed()).toEqual([{ count: 21_000 }]);
+
+  await project.database.write((sql) => repackTiles(sql, project.projectId, 1));
+  const counts = (await listed()).map(({ count }) => count);
+  expect(counts.reduce((sum, count) => sum + count)).toBe(21_000);
+  expect(Math.max(...counts)).toBeLessThanOrEqual(MAX_TILE_WEIGHT);
 });

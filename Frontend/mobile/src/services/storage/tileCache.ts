@@ -20,7 +20,8 @@ interface Entry {
 type LayerFilter = (layerId: string) => boolean;
 
 const TILES_PER_TRANSACTION = 12;
-const TILES_PER_READ = 32;
+/** Few enough to receive and open without a visible pause. */
+const TILES_PER_READ = 8;
 /** Beyond this, tiles out of view are dropped from memory. */
 const MEMORY_BYTES = 96 * 1024 * 1024;
 

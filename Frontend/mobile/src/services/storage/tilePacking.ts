@@ -36,6 +36,7 @@ interface RepackedTile {
   packed?: PackedTile;
 }
 
+const ENTITIES_PER_PAGE = 10_000;
 const OUTDATED = `project_id = ? AND (format < ${TILE_FORMAT} OR format > ${TILE_FORMAT})`;
 const inRun = (layerId: string, firstCell: string, endCell: string): string =>
   `layer_id = ${layerId} AND cell >= ${firstCell} AND cell < ${endCell} AND entities.deleted = 0`;
@@ -73,15 +74,32 @@ export function selectTileListings(sql: Sql, projectId: string): Promise<TileLis
   );
 }
 
+/** A tile's entities in cell order, a page at a time. A page takes the whole of its last cell. */
+async function selectRun(
+  sql: Sql,
+  { layerId, firstCell, endCell }: DirtyTile,
+): Promise<{ cells: number[]; weights: number[] }> {
+  const cells: number[] = [];
+  const weights: number[] = [];
+  for (let from = firstCell; ; from = cells[cells.length - 1] + 1) {
+    const pageEnd = `coalesce((SELECT cell + 1 FROM entities WHERE ${inRun('?', '?', '?')}
+      ORDER BY cell LIMIT 1 OFFSET ${ENTITIES_PER_PAGE}), ?)`;
+    const [page] = await sql.getAllAsync<{ cells: string | null; weights: string | null }>(
+      `SELECT group_concat(cell) AS cells, group_concat(weight) AS weights
+       FROM (SELECT cell, weight FROM entities WHERE ${inRun('?', '?', pageEnd)} ORDER BY cell)`,
+      [layerId, from, layerId, from, endCell, endCell],
+    );
+    const pageCells: number[] = JSON.parse(`[${page.cells ?? ''}]`);
+    for (const cell of pageCells) cells.push(cell);
+    for (const weight of JSON.parse(`[${page.weights ?? ''}]`)) weights.push(weight);
+    if (pageCells.length <= ENTITIES_PER_PAGE) return { cells, weights };
+  }
+}
+
 /** Leaves the tile its first piece, adds the others as dirty tiles, and gives its new end. */
 async function split(sql: Sql, projectId: string, tile: DirtyTile): Promise<number> {
-  const [run] = await sql.getAllAsync<{ cells: string | null; weights: string | null }>(
-    `SELECT group_concat(cell) AS cells, group_concat(weight) AS weights
-     FROM (SELECT cell, weight FROM entities WHERE ${inRun('?', '?', '?')} ORDER BY cell)`,
-    [tile.layerId, tile.firstCell, tile.endCell],
-  );
-  const numbers = (list: string | null): number[] => JSON.parse(`[${list ?? ''}]`);
-  const [, ...others] = splitRun(tile.firstCell, numbers(run.cells), numbers(run.weights));
+  const { cells, weights } = await selectRun(sql, tile);
+  const [, ...others] = splitRun(tile.firstCell, cells, weights);
   if (others.length === 0) return tile.endCell;
   await sql.runAsync(
     `INSERT INTO tiles (project_id, layer_id, first_cell, entity_count, format)
