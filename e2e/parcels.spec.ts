@@ -51,7 +51,11 @@ async function importLots(page: Page) {
   });
   const features = [
     lot('104/7', [ring(100, 100, 40, 25), ring(110, 110, 10, 5)], { contenance: 962 }),
-    lot('104/8', [ring(140, 100, 20, 25)], { contenance: 500, locality: 'Işıklar' }),
+    lot('104/8', [ring(140, 100, 20, 25)], {
+      contenance: 500,
+      locality: 'Işıklar',
+      NAME: 'Hill Farm',
+    }),
     lot('10/47', [ring(300, 100, 20, 25)], { contenance: 500, locality: 'İNCİRLİ' }),
   ];
   const crs = { type: 'name', properties: { name: 'EPSG:32633' } };
@@ -190,6 +194,13 @@ test('follows edits and private fields, and finds the parcel underfoot', async (
   await chip(page, 'tenant').click();
   await button(page, 'Save').click();
   await expect(heading(page, 'No match for “marsh”')).toBeVisible();
+  await search(page, 'hill');
+  await expect(heading(page, 'No match for “hill”')).toBeVisible();
+  await button(page, 'Private fields').click();
+  await expect(chip(page, 'owner')).toBeHidden();
+  await chip(page, 'NAME').click();
+  await button(page, 'Save').click();
+  await expect(cards(page)).toHaveText([/^104\/8/]);
 
   await chip(page, /^Here/).click();
   await expect(text(page, /^A boundary is 1\.00 m away/)).toBeVisible();

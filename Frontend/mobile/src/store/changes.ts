@@ -21,6 +21,8 @@ import {
 import { announceChange } from './changeFeed';
 import { remember, useHistoryStore } from './historyStore';
 import { storeChange } from './layerTransfers';
+import { withTrueCorners } from './parcels/cornerUpkeep';
+import { privateLabelRemovals } from './parcels/privateLabels';
 import {
   closeProject,
   isOpen,
@@ -62,11 +64,18 @@ export async function keepActiveLayer(projectId: string): Promise<void> {
   }
 }
 
+/** A field may be made private while it is a label, and Undo may bring such a label back. */
+async function reloadRecords(projectId: string): Promise<void> {
+  await reloadOpenProject(projectId);
+  const removals = isOpen(projectId) ? privateLabelRemovals() : [];
+  if (removals.length > 0) await applyChange(projectId, removals);
+}
+
 /** Reads everything again, and leaves the tiles to be packed behind the scenes. */
 async function showLargeChange(projectId: string): Promise<void> {
   announceChange(projectId);
   if (isOpen(projectId)) {
-    await reloadOpenProject(projectId);
+    await reloadRecords(projectId);
     void refreshTiles();
   }
   void queryClient.invalidateQueries();
@@ -84,7 +93,7 @@ export async function applyChange(
   announceChange(projectId, change);
   patchPoints(projectId, change);
   if (isOpen(projectId)) {
-    if (tables.has('projects') || tables.has('layers')) await reloadOpenProject(projectId);
+    if (tables.has('projects') || tables.has('layers')) await reloadRecords(projectId);
     if (tables.has('entities') || tables.has('layers')) await refreshTiles();
   }
   if (tables.has('stakeoutResults')) await invalidate(queryKeys.stakeoutResults(projectId));
@@ -99,8 +108,9 @@ export async function commit(
   alongside?: Alongside,
 ): Promise<void> {
   if (change.length === 0) return;
-  await applyChange(projectId, change, alongside);
-  remember(projectId, change);
+  const step = await withTrueCorners(projectId, change);
+  await applyChange(projectId, step, alongside);
+  remember(projectId, step);
 }
 
 /** Beyond this many edits a change is not kept in memory, and so cannot be undone. */

@@ -14,7 +14,7 @@ export function attachTransfer(tombstone: object, transfer: Transfer): void {
   transfers.set(tombstone, transfer);
 }
 
-function transferOf(change: Change): Transfer | undefined {
+export function transferOf(change: Change): Transfer | undefined {
   for (const { before, after } of change) {
     const undone = before && transfers.get(before);
     if (undone) return { ids: undone.ids, from: undone.to, to: undone.from };

@@ -24,6 +24,8 @@ export const projectSchema = z.object({
   attributes: attributesSchema,
   /** Parcel attributes kept out of search and exports, besides those that name an owner. */
   privateFields: z.array(z.string()).optional(),
+  /** Attributes that are only called a name, and that the user says are not an owner's. */
+  releasedFields: z.array(z.string()).optional(),
 });
 export type Project = z.infer<typeof projectSchema>;
 

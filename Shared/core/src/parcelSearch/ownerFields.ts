@@ -1,4 +1,4 @@
-import type { Attributes } from '../model';
+import type { Attributes, Project } from '../model';
 import { foldText } from '../values';
 
 /** Found anywhere in a name, once its spaces and punctuation are gone. */
@@ -41,16 +41,30 @@ export function isOwnerField(name: string): boolean {
   return verdicts.get(name)!;
 }
 
+/** Taken for an owner's only because it is called a name, so the user may say otherwise. */
+export const isReleasableField = (name: string): boolean =>
+  isOwnerField(name) && BARE_NAME.test(foldText(name));
+
+/** What the user has said about a project's fields. */
+export type FieldPrivacy = Pick<Project, 'privateFields' | 'releasedFields'>;
+
+export function isPrivateField(name: string, privacy: FieldPrivacy = {}): boolean {
+  if (privacy.privateFields?.includes(name)) return true;
+  return isOwnerField(name) && !(privacy.releasedFields?.includes(name) && isReleasableField(name));
+}
+
 /** A value may be a record of its own: JSON, a table, or lines such as `Owner: …`. */
 const holdsOwner = (value: string): boolean => /[:=<\t\n]/.test(value) && namesOwner(value);
 
 /** The fields that may be searched, shown in results and exported: none empty, private or an owner's. */
 export function publicFields(
   attributes: Attributes,
-  privateFields: readonly string[] = [],
+  privacy?: FieldPrivacy,
 ): [name: string, value: string][] {
   const fields = Object.entries(attributes);
-  const isPrivate = (name: string): boolean => isOwnerField(name) || privateFields.includes(name);
+  const isPrivate = (name: string): boolean => isPrivateField(name, privacy);
+  // A name that is not private has been released, and is read as warily as any other title.
+  const isCaption = (name: string): boolean => CAPTION.test(name) || isOwnerField(name);
   const repeatsPrivate = (text: string): boolean =>
     fields.some(
       ([name, value]) =>
@@ -63,6 +77,6 @@ export function publicFields(
       value.trim() !== '' &&
       !isPrivate(name) &&
       !holdsOwner(value) &&
-      !(CAPTION.test(name) && (namesOwner(value) || repeatsPrivate(value))),
+      !(isCaption(name) && (namesOwner(value) || repeatsPrivate(value))),
   );
 }

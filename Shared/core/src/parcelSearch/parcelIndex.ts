@@ -1,7 +1,7 @@
 import { orderOf, packBlock, unpackBlock, type Block, type Row, type SearchEntry } from './block';
 import { byName, facetsOf, type Facet } from './facets';
 import { formsOf, withoutLabels } from './numberForms';
-import { publicFields } from './ownerFields';
+import { isOwnerField, isReleasableField, publicFields, type FieldPrivacy } from './ownerFields';
 import { planOf } from './plan';
 import { searchBlocks, type ParcelQuery, type ParcelResults } from './search';
 import { mergeRows, sortRows } from './slicedSort';
@@ -22,13 +22,13 @@ function holdsAny({ ids: { text } }: Block, ids: Set<string>): boolean {
 export class ParcelIndex {
   private blocks: Block[] = [];
   private readonly vocabulary = new Vocabulary();
+  private readonly ownerFields = new Set<string>();
 
-  /** `privateFields` are kept out as well as the fields that name an owner. */
-  constructor(private readonly privateFields: readonly string[] = []) {}
+  constructor(private readonly privacy?: FieldPrivacy) {}
 
   /** Builds at once, for where no screen is waiting. */
-  static of(entries: SearchEntry[], privateFields?: readonly string[]): ParcelIndex {
-    const index = new ParcelIndex(privateFields);
+  static of(entries: SearchEntry[], privacy?: FieldPrivacy): ParcelIndex {
+    const index = new ParcelIndex(privacy);
     Array.from(index.update(entries));
     return index;
   }
@@ -82,14 +82,20 @@ export class ParcelIndex {
     return [...new Set(this.blocks.flatMap((block) => [...block.fields.keys()]))].sort(byName);
   }
 
+  /** The names of the fields met so far that the user may release, or has released. */
+  releasableFields(): string[] {
+    return [...this.ownerFields].filter(isReleasableField).sort(byName);
+  }
+
   facets(): Facet[] {
     return facetsOf(this.blocks, this.fields());
   }
 
   private rowOf({ id, parcelNumber, attributes, areaM2 = NaN, bounds }: SearchEntry): Row {
     const key = formsOf(parcelNumber);
+    for (const name in attributes) if (isOwnerField(name)) this.ownerFields.add(name);
     // Most files keep the number among the attributes too, where it would be searched twice.
-    const fields = publicFields(attributes, this.privateFields).filter(
+    const fields = publicFields(attributes, this.privacy).filter(
       ([, value]) => value !== parcelNumber,
     );
     return { id, key, order: orderOf(key, id), fields, areaM2, bounds };

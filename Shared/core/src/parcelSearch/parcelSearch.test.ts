@@ -180,6 +180,20 @@ describe('owners', () => {
     ),
   )('%s does not', (name) => expect(isOwnerField(name)).toBe(false));
 
+  test('a field only called a name can be released, but not an owner or a value that repeats one', () => {
+    const parcels = [
+      parcel('1', { NAME: 'Hill Farm', OWNER_NAME: 'Ann Quill' }),
+      parcel('2', { NAME: 'Bo Marsh', OWNER_NAME: 'Bo Marsh' }),
+    ];
+    const found = (index) =>
+      ['hill', 'quill', 'marsh'].map((text) => index.search({ text }).hits.length);
+    expect(ParcelIndex.of(parcels).releasableFields()).toEqual(['NAME']);
+    expect(found(ParcelIndex.of(parcels))).toEqual([0, 0, 0]);
+    expect(found(ParcelIndex.of(parcels, { releasedFields: ['NAME', 'OWNER_NAME'] }))).toEqual([
+      1, 0, 0,
+    ]);
+  });
+
   test('owners and marked fields are in no result or chip, even nested in a value', () => {
     const parcels = ['Ayşe', 'Ayşe', 'Bernd'].map((name, i) =>
       parcel(`${i}`, {
@@ -192,7 +206,7 @@ describe('owners', () => {
         use: i ? 'garden' : 'yard',
       }),
     );
-    const index = ParcelIndex.of(parcels, ['tenant']);
+    const index = ParcelIndex.of(parcels, { privateFields: ['tenant'] });
     for (const text of ['ayse', 'bernd', 'berndt']) expect(index.search({ text }).hits).toEqual([]);
     expect(index.fields()).toEqual(['use']);
     expect(index.facets().map(({ field }) => field)).toEqual(['use']);

@@ -93,7 +93,7 @@ export const layers = {
     symbol: 'Point symbol',
     label: 'Label',
     attributes: 'Label with an attribute',
-    noAttributes: 'Nothing on this layer has attributes.',
+    noAttributes: 'Nothing on this layer has attributes, or all of them are private.',
   },
   lineTypes: { solid: 'Solid', dashed: 'Dashed', dotted: 'Dotted', dashdot: 'Dash-dot' },
   labels: { none: 'None', id: 'ID', code: 'Code', height: 'Height' },

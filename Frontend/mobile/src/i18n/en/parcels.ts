@@ -62,7 +62,8 @@ export const parcels = {
     title: 'Private fields',
     message:
       'A private field is left out of search, filters and exports, for everyone in the project. It stays in the parcel’s own attributes.',
-    automatic: 'Fields that name an owner or a person are always private.',
+    automatic:
+      'Fields that name an owner are always private. One that is only called a name is private until you unlock it: do that only if it holds no people’s names.',
     none: 'These parcels have no other fields.',
   },
 } as const;
@@ -91,6 +92,7 @@ export const parcelPanel = {
   stakeFrom: 'Stake from corner {{number}}',
   corner: 'Corner {{number}}',
   cornerOf: '{{parcel}}, corner {{number}}',
+  formerCorner: 'Former corner {{number}}',
   formerCornerOf: '{{parcel}}, former corner {{number}}',
   cornerLayer: 'Corners to stake',
   place: 'E {{e}}   N {{n}}',

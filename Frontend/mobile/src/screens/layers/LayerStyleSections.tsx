@@ -1,4 +1,5 @@
 import type { Layer } from '@cad-gis-field/core/model';
+import { isPrivateField } from '@cad-gis-field/core/parcelSearch';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { SymbolChoice } from '@/components/layers/SymbolChoice';
 import { localDatabase } from '@/services/storage';
 import { readAttributeNames } from '@/services/storage/layerContents';
 import { restyleLayer } from '@/store/layerEdits';
+import { useProjectStore } from '@/store/projectStore';
 import { inkFor } from '@/theme/ink';
 import { DEFAULT_POINT_SYMBOL } from '@/theme/symbols';
 
@@ -37,11 +39,13 @@ export function LayerLines({ layer: { id, style } }: { layer: Layer }): ReactEle
 
 export function LayerPoints({ layer: { id, style, color } }: { layer: Layer }): ReactElement {
   const { t } = useTranslation();
-  const { data: names, error } = useQuery({
+  const project = useProjectStore((state) => state.project);
+  const { data, error } = useQuery({
     queryKey: ['attributeNames', id],
     queryFn: () => readAttributeNames(localDatabase, id),
     gcTime: 0,
   });
+  const names = data?.filter((name) => !isPrivateField(name, project));
   const hint = names?.length === 0 ? t('layers.style.noAttributes') : undefined;
   return (
     <>

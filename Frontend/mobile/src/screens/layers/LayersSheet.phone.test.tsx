@@ -1,9 +1,12 @@
+import { updated } from '@cad-gis-field/core/editing';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { AppProviders } from '@/AppProviders';
 import { ActiveLayerPill } from '@/components/layers/ActiveLayerPill';
+import { applyChange } from '@/store/changes';
 import { selectActiveLayer, useProjectStore } from '@/store/projectStore';
 import { press, type } from '@/testing/actions';
-import { layerNames, openLayers } from '@/testing/layers';
+import { layerNames, openLayers, reopen } from '@/testing/layers';
+import { box, storeLots } from '@/testing/parcelLots';
 import { LayersSheet } from './LayersSheet';
 
 async function renderSheet(layers) {
@@ -38,6 +41,19 @@ test('layers are reordered without dragging', async () => {
   await press('Edit layers');
   await press('Move Parcels up');
   await waitFor(() => expect(layerNames()).toEqual(['Parcels', 'Drawing']));
+});
+
+test('an owner or a private field is not offered as a label', async () => {
+  const attributes = { owner: 'Ada Quill', tenant: 'Bo Marsh', use: 'yard' };
+  const { projectId } = await storeLots([{ number: '1', rings: [box(0, 0, 9, 9)], attributes }]);
+  await reopen(projectId);
+  const { project } = useProjectStore.getState();
+  await applyChange(projectId, [updated('projects', project, { privateFields: ['tenant'] })]);
+  render(<LayersSheet onClose={() => {}} />, { wrapper: AppProviders });
+  await press('Colour and options of Drawing');
+  await press('Points and labels');
+  await screen.findByRole('radio', { name: 'use' });
+  expect(screen.queryByRole('radio', { name: /owner|tenant/ })).toBeNull();
 });
 
 test("a layer's sheet offers its attributes as labels, and selects its contents", async () => {

@@ -18,7 +18,8 @@ function describe(change: Change): string {
   const layers = change.filter((edit) => edit.table === 'layers');
   const { before, after } = entities[0] ?? layers[0] ?? change[0];
   const verb = after.deleted ? 'deleting' : !before || before.deleted ? 'adding' : 'changing';
-  const pointId = change.find((edit) => edit.table === 'points')?.after.pointId;
+  const points = change.filter((edit) => edit.table === 'points');
+  const pointId = points.find((edit) => edit.after.id === after.id)?.after.pointId;
   const what =
     entities.length === 1
       ? pickLabel({ ...entities[0].after, pointId })

@@ -1,16 +1,19 @@
-import { changeFeature } from '@cad-gis-field/core/editing';
+import { changeFeature, removeFeature, unsetParcel } from '@cad-gis-field/core/editing';
 import { mapVertices } from '@cad-gis-field/core/geometry';
 import { expect, test, vi } from 'vitest';
 import { localDatabase, readFeatures, readNextPoint, readPoints } from '@/services/storage';
 import { box, storeLots } from '@/testing/parcelLots';
 import { commit } from '../changes';
+import { layerById, setLayerLocked } from '../layerActions';
+import { deleteLayer } from '../layerRemoval';
 import { openProject, useProjectStore } from '../projectStore';
+import { redo, undo } from '../undo';
 import { ensureCornerPoints } from './cornerPoints';
 
 vi.mock('expo-sqlite', () => import('@/services/storage/testing/expoSqlite'));
 
 async function openLots(lots, points = []) {
-  const { projectId, ids } = await storeLots(
+  const { projectId, layerId, ids } = await storeLots(
     lots.map(([number, e]) => ({ number, rings: [box(e, 0, 40, 25)] })),
     points,
   );
@@ -18,6 +21,11 @@ async function openLots(lots, points = []) {
   const read = async (id) => (await readFeatures(localDatabase, [id]))[0];
   return {
     projectId,
+    layerId,
+    ids,
+    read,
+    descriptions: async () =>
+      (await readPoints(localDatabase, projectId)).map(({ description }) => description),
     async stake(lot) {
       const round = await ensureCornerPoints(
         useProjectStore.getState().project,
@@ -53,6 +61,69 @@ test('an edited parcel is staked at its true corner, and the old point says what
   await moveThirdCorner([40, 25]);
   expect((await stake(0))[2]).toMatchObject({ e: 40, description: '104/7, corner 3' });
   expect(await describedAt(40.01, 25)).toBe('104/7, former corner 3');
+});
+
+const named = (name, numbers = [1, 2, 3, 4]) => numbers.map((number) => `${name} ${number}`);
+const PRESENT = named('104/7, corner');
+const FORMER = named('104/7, former corner');
+const polygon = (ring) => ({ type: 'polygon', geometry: { parts: [[ring]] } });
+const THIRD_LEFT = [PRESENT[0], PRESENT[1], FORMER[2], PRESENT[3]];
+
+test.each([
+  ['a moved vertex', (lots) => lots.moveThirdCorner([40.01, 25]), THIRD_LEFT],
+  [
+    'an inserted vertex',
+    ({ edit, ids }) => {
+      const [first, ...rest] = box(0, 0, 40, 25).vertices;
+      return edit(ids[0], { shape: polygon({ vertices: [first, [20, -1], ...rest] }) });
+    },
+    named('104/7, corner', [1, 3, 4, 5]),
+  ],
+  ['a move', ({ edit, ids }) => edit(ids[0], { shape: polygon(box(1, 0, 40, 25)) }), FORMER],
+  [
+    'a new number',
+    ({ edit, ids }) => edit(ids[0], { parcel: { parcelNumber: '9' } }),
+    named('9, corner'),
+  ],
+  [
+    'becoming a plain polygon',
+    async ({ projectId, read, ids }) => commit(projectId, unsetParcel(await read(ids[0]))),
+    named('Corner'),
+  ],
+  [
+    'deletion',
+    async ({ projectId, read, ids }) => commit(projectId, removeFeature(await read(ids[0]))),
+    FORMER,
+  ],
+  ['the deletion of its layer', ({ layerId }) => deleteLayer(layerById(layerId)), FORMER],
+  [
+    'a point moved off its corner',
+    ({ edit }, points) =>
+      edit(points[2].id, { shape: { type: 'point', geometry: { position: [41, 25] } } }),
+    THIRD_LEFT,
+  ],
+])("a parcel's corner points follow %s, and its Undo and Redo", async (_, change, expected) => {
+  const lots = await openLots([['104/7', 0]]);
+  await change(lots, await lots.stake(0));
+  expect(await lots.descriptions()).toEqual(expected);
+  await undo();
+  expect(await lots.descriptions()).toEqual(PRESENT);
+  await redo();
+  expect(await lots.descriptions()).toEqual(expected);
+  await undo();
+  await undo();
+  expect(await lots.descriptions()).toEqual([]);
+});
+
+test('corner points on a locked layer follow too, also for a plain polygon', async () => {
+  const { projectId, ids, read, stake, moveThirdCorner, describedAt } = await openLots([['1', 0]]);
+  await commit(projectId, unsetParcel(await read(ids[0])));
+  const [point] = await stake(0);
+  await setLayerLocked((await read(point.id)).entity.layerId, true);
+  await moveThirdCorner([41, 25]);
+  expect(await describedAt(40, 25)).toBe('Former corner 3');
+  await moveThirdCorner([40, 25]);
+  expect(await describedAt(40, 25)).toBe('Corner 3');
 });
 
 test('a shared corner is named for the parcel being staked, unless the user has described it', async () => {

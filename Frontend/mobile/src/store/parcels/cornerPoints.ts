@@ -6,18 +6,15 @@ import {
   type Change,
   type Feature,
 } from '@cad-gis-field/core/editing';
-import { distanceBetween, shapeBounds, verticesOf } from '@cad-gis-field/core/geometry';
-import type { Coord, Project } from '@cad-gis-field/core/model';
+import { shapeBounds } from '@cad-gis-field/core/geometry';
+import type { Project } from '@cad-gis-field/core/model';
 import { i18n } from '@/i18n';
 import { CORNER_LAYER, localDatabase, readFeatures, readNextPoint } from '@/services/storage';
-import { readLayerEntityIds } from '@/services/storage/layerContents';
 import { colors } from '@/theme';
 import { commit, layerForPurpose, newId } from '../changes';
 import { refreshTiles } from '../projectStore';
-import { grown, parcelsAround, tilesOver } from './parcelPlaces';
-
-/** A point list rounds to the millimetre. A point further off must not be staked for the corner. */
-const SAME_POINT_M = 0.001;
+import { cornerName, cornerNamedIn } from './cornerNames';
+import { grown, samePointRadius, tilesOver } from './parcelPlaces';
 
 export interface MarkedCorner extends Corner {
   /** The record id and the ID of the design point that stands on the corner. */
@@ -27,7 +24,7 @@ export interface MarkedCorner extends Corner {
 
 export async function readCorners(project: Project, { entity }: Feature): Promise<MarkedCorner[]> {
   if (entity.type !== 'polygon') return [];
-  const radius = SAME_POINT_M / project.metresPerUnit;
+  const radius = samePointRadius(project);
   const tiles = await tilesOver(grown(shapeBounds(entity), radius));
   const corners = cornersOf(entity);
   const candidates = corners.map(({ at }) => pointsAt(tiles, at, radius));
@@ -39,59 +36,21 @@ export async function readCorners(project: Project, { entity }: Feature): Promis
   });
 }
 
-function cornerName({ parcel }: Feature, number: number): string {
-  const values = { number, parcel: parcel?.parcelNumber ?? '' };
-  return i18n.t(parcel ? 'parcelPanel.cornerOf' : 'parcelPanel.corner', values);
-}
-
-/** Which corner a description says its point is. Undefined for one that the user wrote. */
-function cornerNamedIn(description: string): { parcel: string; number: string } | undefined {
-  const number = /\d+$/.exec(description)?.[0];
-  if (!number) return undefined;
-  const ending = (['formerCornerOf', 'cornerOf'] as const)
-    .map((key): string => i18n.t(`parcelPanel.${key}`, { number, parcel: '' }))
-    .find((one) => description.endsWith(one));
-  return ending ? { parcel: description.slice(0, -ending.length), number } : undefined;
-}
-
-/**
- * Has the points made earlier say what they are now. One shared with a neighbour takes this
- * polygon's corner number, and one that an edit left behind must not pass for a corner.
- */
+/** A point made earlier for a neighbour takes this polygon's corner number. */
 async function renameEarlier(
-  project: Project,
-  feature: Feature,
   corners: MarkedCorner[],
+  parcel: string | undefined,
   layerId: string,
 ): Promise<Change> {
-  const own = feature.parcel?.parcelNumber;
-  if (own === undefined) return [];
-  const numbers = new Map(corners.map(({ recordId, number }) => [recordId, number]));
-  const ids = await readLayerEntityIds(localDatabase, layerId);
-  const edits: Change = [];
-  for (const earlier of await readFeatures(localDatabase, ids)) {
-    const { point } = earlier;
-    const named = point && cornerNamedIn(point.description);
-    if (!point || !named) continue;
-    const rename = (description: string): void =>
-      void edits.push(...changeFeature(earlier, { point: { description } }));
-    const number = numbers.get(point.id);
-    if (number) rename(cornerName(feature, number));
-    else if (named.parcel === own && !(await isCornerOf(project, own, [point.e, point.n]))) {
-      rename(i18n.t('parcelPanel.formerCornerOf', named));
-    }
-  }
-  return edits;
-}
-
-/** Of any parcel with that number, since numbers repeat. */
-async function isCornerOf(project: Project, parcelNumber: string, at: Coord): Promise<boolean> {
-  const radius = SAME_POINT_M / project.metresPerUnit;
-  return (await parcelsAround(at, radius)).some(
-    ({ feature: { entity, parcel } }) =>
-      parcel.parcelNumber === parcelNumber &&
-      verticesOf(entity).some((vertex) => distanceBetween(vertex, at) <= radius),
+  const numbers = new Map(
+    corners.flatMap(({ recordId, number }) => (recordId ? [[recordId, number] as const] : [])),
   );
+  return (await readFeatures(localDatabase, [...numbers.keys()])).flatMap((earlier) => {
+    const { entity, point } = earlier;
+    if (entity.layerId !== layerId || !point || !cornerNamedIn(point.description)) return [];
+    const description = cornerName({ parcel, number: numbers.get(entity.id)! });
+    return changeFeature(earlier, { point: { description } });
+  });
 }
 
 /**
@@ -108,11 +67,12 @@ export async function ensureCornerPoints(project: Project, feature: Feature): Pr
     color: colors.target,
   });
   let { pointId } = await readNextPoint(localDatabase, projectId);
-  const points = await renameEarlier(project, feature, corners, layerId);
+  const parcel = feature.parcel?.parcelNumber;
+  const points = await renameEarlier(corners, parcel, layerId);
   const ids = corners.map(({ recordId, at, number }) => {
     if (recordId) return recordId;
     const id = newId();
-    const description = cornerName(feature, number);
+    const description = cornerName({ parcel, number });
     const facts = { pointId, code: '', description, source: 'drawn' } as const;
     points.push(...addPoint({ id, projectId, layerId }, at, facts));
     pointId = pointIdAfter(pointId);

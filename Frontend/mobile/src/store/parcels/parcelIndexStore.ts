@@ -34,14 +34,15 @@ async function runInSlices(work: Iterator<void>, signal: AbortSignal): Promise<v
   while (!work.next().done) await pace(1);
 }
 
-async function build({ id, privateFields }: Project, signal: AbortSignal): Promise<ParcelIndex> {
+async function build(project: Project, signal: AbortSignal): Promise<ParcelIndex> {
+  const { id } = project;
   const pace = screenPace(signal, (progress) => setState({ progress }));
   const total = await readParcelCount(localDatabase, id);
   const entries: SearchEntry[] = [];
   for await (const page of readParcels(localDatabase, id)) {
     await pace(Math.min(1, entries.push(...page) / total));
   }
-  const index = new ParcelIndex(privateFields);
+  const index = new ParcelIndex(project);
   await runInSlices(index.update(entries), signal);
   return index;
 }
@@ -87,6 +88,7 @@ onChange((projectId, change) => {
 
 // A field marked private must leave the index altogether, so it is built again.
 useProjectStore.subscribe(({ project }, { project: before }) => {
-  const secrets = (one?: Project): string => JSON.stringify([one?.id, one?.privateFields]);
+  const secrets = (one?: Project): string =>
+    JSON.stringify([one?.id, one?.privateFields, one?.releasedFields]);
   if (current && project !== before && secrets(project) !== secrets(before)) forget();
 });

@@ -17,6 +17,11 @@ export type ParcelFeature = Feature & Required<Pick<Feature, 'parcel'>>;
 /** Boundaries digitised apart are rarely nearer than this. */
 const NEIGHBOUR_GAP_M = 0.05;
 
+/** A point list rounds to the millimetre. A point further off must not be staked for the corner. */
+const SAME_POINT_M = 0.001;
+
+export const samePointRadius = (project: Project): number => SAME_POINT_M / project.metresPerUnit;
+
 export async function readParcelFeatures(ids: string[]): Promise<ParcelFeature[]> {
   const features = await readFeatures(localDatabase, ids);
   return features.filter((feature): feature is ParcelFeature => feature.parcel !== undefined);

@@ -42,7 +42,7 @@ export function ParcelAttributes(props: { project: Project; feature: Feature }):
   // The edit is made against what the form was filled from, so a change meanwhile is refused.
   const [edited, setEdited] = useState<Feature>();
   const { attributes } = feature.entity;
-  const shown = new Map(publicFields(attributes, project.privateFields));
+  const shown = new Map(publicFields(attributes, project));
   const rows = Object.entries(attributes).filter(
     ([, value]) => value.trim() !== '' && value !== feature.parcel?.parcelNumber,
   );

@@ -14,8 +14,8 @@ import { areaFigures, panelTitle, perimeterFigure } from './areaFigures';
 const { t } = i18n;
 
 function notesOf(project: Project, feature: Feature): string[] {
-  const { crs, crsEpsg: epsg, privateFields } = project;
-  const fields = publicFields(feature.entity.attributes, privateFields);
+  const { crs, crsEpsg: epsg } = project;
+  const fields = publicFields(feature.entity.attributes, project);
   return [
     project.name,
     t('points.export.system', { name: crs.name, epsg, unit: unitName(project) }),

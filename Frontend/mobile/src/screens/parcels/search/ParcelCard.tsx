@@ -25,7 +25,7 @@ export const ParcelCard = memo(function ParcelCard(props: Props): ReactElement {
   const { project, feature, sought = [], caution, origin, onOpen } = props;
   const { t } = useTranslation();
   const { parcel } = feature;
-  const { use, places, reason } = cardFacts(parcel, project.privateFields, sought);
+  const { use, places, reason } = cardFacts(parcel, project, sought);
   const distance = origin && distanceBetween(origin, boundsCentre(parcel.bounds));
 
   return (

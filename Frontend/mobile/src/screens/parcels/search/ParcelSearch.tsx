@@ -1,6 +1,10 @@
 import type { Bounds } from '@cad-gis-field/core/geometry';
 import type { Project } from '@cad-gis-field/core/model';
-import type { ParcelFilters, ParcelIndex } from '@cad-gis-field/core/parcelSearch';
+import {
+  isPrivateField,
+  type ParcelFilters,
+  type ParcelIndex,
+} from '@cad-gis-field/core/parcelSearch';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +37,7 @@ export function ParcelSearch({ project, view }: Props): ReactElement {
   const [sheet, setSheet] = useState<'filters' | 'privacy'>();
   const facets = useMemo(() => state.index?.facets() ?? [], [state]);
   const projectId = project.id;
-  const values = chosen.values?.filter(({ field }) => !project.privateFields?.includes(field));
+  const values = chosen.values?.filter(({ field }) => !isPrivateField(field, project));
   const filters = { ...chosen, values };
 
   const open = useCallback(
@@ -128,8 +132,13 @@ export function ParcelSearch({ project, view }: Props): ReactElement {
           onClose={close}
         />
       )}
-      {sheet === 'privacy' && (
-        <PrivateFieldsSheet project={project} fields={index?.fields() ?? []} onClose={close} />
+      {sheet === 'privacy' && index && (
+        <PrivateFieldsSheet
+          project={project}
+          fields={index.fields()}
+          releasable={index.releasableFields()}
+          onClose={close}
+        />
       )}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { updated } from '@cad-gis-field/core/editing';
 import type { Project } from '@cad-gis-field/core/model';
+import { isPrivateField, isReleasableField } from '@cad-gis-field/core/parcelSearch';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,19 +11,28 @@ interface Props {
   project: Project;
   /** Those that are searched now. */
   fields: string[];
+  /** Those only called a name, which are private until released. */
+  releasable: string[];
   onClose: () => void;
 }
 
-export function PrivateFieldsSheet({ project, fields, onClose }: Props): ReactElement {
+export function PrivateFieldsSheet({ project, fields, releasable, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const [marked, setMarked] = useState(project.privateFields ?? []);
-  const [offered] = useState([...marked, ...fields]);
+  const [marked, setMarked] = useState([
+    ...(project.privateFields ?? []),
+    ...releasable.filter((field) => isPrivateField(field, project)),
+  ]);
+  const [offered] = useState([...new Set([...marked, ...releasable, ...fields])]);
   const [error, setError] = useState<unknown>();
   const toggle = (field: string): void =>
     setMarked(marked.includes(field) ? marked.filter((one) => one !== field) : [...marked, field]);
 
   function save(): void {
-    const change = [updated('projects', project, { privateFields: marked })];
+    const privateFields = marked.filter((field) => !isReleasableField(field));
+    const releasedFields = offered.filter(
+      (field) => isReleasableField(field) && !marked.includes(field),
+    );
+    const change = [updated('projects', project, { privateFields, releasedFields })];
     applyChange(project.id, change).then(onClose, setError);
   }
 

@@ -1,5 +1,5 @@
 import type { Parcel } from '@cad-gis-field/core/model';
-import { highlightRanges, publicFields } from '@cad-gis-field/core/parcelSearch';
+import { highlightRanges, publicFields, type FieldPrivacy } from '@cad-gis-field/core/parcelSearch';
 import { foldText } from '@cad-gis-field/core/values';
 
 /** Fields that say where a parcel is, from the street outwards. */
@@ -21,10 +21,10 @@ export interface CardFacts {
 
 export function cardFacts(
   { parcelNumber, attributes }: Pick<Parcel, 'parcelNumber' | 'attributes'>,
-  privateFields: string[] | undefined,
+  privacy: FieldPrivacy,
   sought: string[],
 ): CardFacts {
-  const fields = publicFields(attributes, privateFields).filter(([, v]) => v !== parcelNumber);
+  const fields = publicFields(attributes, privacy).filter(([, v]) => v !== parcelNumber);
   const named = (pattern: RegExp): string | undefined =>
     fields.find(([name]) => pattern.test(foldText(name)))?.[1];
   const matches = (text: string, needles: string[]): boolean =>
