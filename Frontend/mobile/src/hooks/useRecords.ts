@@ -1,25 +1,14 @@
 import type { PointRecord, StakeoutResult } from '@cad-gis-field/core/model';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import {
-  localDatabase,
-  readPoints,
-  readProjectSummaries,
-  readStakeoutResults,
-  type ProjectSummary,
-} from '@/services/storage';
+import { localDatabase, readProjectSummaries, type ProjectSummary } from '@/services/storage';
 import { queryKeys } from '@/store/queryClient';
+import { pointsQuery, stakeoutResultsQuery } from '@/store/recordQueries';
 
 export const useProjects = (): UseQueryResult<ProjectSummary[]> =>
   useQuery({ queryKey: queryKeys.projects, queryFn: () => readProjectSummaries(localDatabase) });
 
 export const usePoints = (projectId: string): UseQueryResult<PointRecord[]> =>
-  useQuery({
-    queryKey: queryKeys.points(projectId),
-    queryFn: () => readPoints(localDatabase, projectId),
-  });
+  useQuery(pointsQuery(projectId));
 
 export const useStakeoutResults = (projectId: string): UseQueryResult<StakeoutResult[]> =>
-  useQuery({
-    queryKey: queryKeys.stakeoutResults(projectId),
-    queryFn: () => readStakeoutResults(localDatabase, projectId),
-  });
+  useQuery(stakeoutResultsQuery(projectId));

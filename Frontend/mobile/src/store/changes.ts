@@ -33,6 +33,7 @@ import {
   useProjectStore,
 } from './projectStore';
 import { queryClient, queryKeys } from './queryClient';
+import { showProblem } from './toastStore';
 
 export const newId = (): string => randomUuid();
 
@@ -81,17 +82,21 @@ async function showLargeChange(projectId: string): Promise<void> {
   void queryClient.invalidateQueries();
 }
 
-/** Stores a change and shows it everywhere, without a step in the undo history. */
-export async function applyChange(
+/** Stores a change and patches what is held in memory. Gives the work of showing it elsewhere. */
+async function writeChange(
   projectId: string,
   change: Change,
   alongside?: Alongside,
-): Promise<void> {
-  const tables = new Set(change.map((edit) => edit.table));
-  if (tables.has('layers')) await keepActiveLayer(projectId);
-  if (await storeChange(projectId, change, alongside)) return showLargeChange(projectId);
+): Promise<() => Promise<void>> {
+  if (change.some((edit) => edit.table === 'layers')) await keepActiveLayer(projectId);
+  if (await storeChange(projectId, change, alongside)) return () => showLargeChange(projectId);
   announceChange(projectId, change);
   patchPoints(projectId, change);
+  return () => showChange(projectId, change);
+}
+
+async function showChange(projectId: string, change: Change): Promise<void> {
+  const tables = new Set(change.map((edit) => edit.table));
   if (isOpen(projectId)) {
     if (tables.has('projects') || tables.has('layers')) await reloadRecords(projectId);
     if (tables.has('entities') || tables.has('layers')) await refreshTiles();
@@ -99,6 +104,16 @@ export async function applyChange(
   if (tables.has('stakeoutResults')) await invalidate(queryKeys.stakeoutResults(projectId));
   if (tables.has('entities')) await invalidate(queryKeys.features);
   await invalidate(queryKeys.projects);
+}
+
+/** Stores a change and shows it everywhere, without a step in the undo history. */
+export async function applyChange(
+  projectId: string,
+  change: Change,
+  alongside?: Alongside,
+): Promise<void> {
+  const show = await writeChange(projectId, change, alongside);
+  await show();
 }
 
 /** Resolves once the change is on disk and on screen. Where it rejects, nothing has changed. */
@@ -111,6 +126,13 @@ export async function commit(
   const step = await withTrueCorners(projectId, change);
   await applyChange(projectId, step, alongside);
   remember(projectId, step);
+}
+
+/** For new points that another screen is waiting for: the drawing catches up afterwards. */
+export async function commitAhead(projectId: string, change: Change): Promise<void> {
+  const show = await writeChange(projectId, change);
+  remember(projectId, change);
+  show().catch(showProblem);
 }
 
 /** Beyond this many edits a change is not kept in memory, and so cannot be undone. */

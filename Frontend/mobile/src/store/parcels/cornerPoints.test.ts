@@ -7,10 +7,14 @@ import { commit } from '../changes';
 import { layerById, setLayerLocked } from '../layerActions';
 import { deleteLayer } from '../layerRemoval';
 import { openProject, useProjectStore } from '../projectStore';
+import { queryClient, queryKeys } from '../queryClient';
 import { redo, undo } from '../undo';
 import { ensureCornerPoints } from './cornerPoints';
+import { cornerRound } from './cornerStaking';
 
 vi.mock('expo-sqlite', () => import('@/services/storage/testing/expoSqlite'));
+vi.mock('../positionStore', () => ({}));
+vi.mock('../livePosition', () => ({ readLivePosition: () => ({ status: 'denied' }) }));
 
 async function openLots(lots, points = []) {
   const { projectId, layerId, ids } = await storeLots(
@@ -124,6 +128,16 @@ test('corner points on a locked layer follow too, also for a plain polygon', asy
   expect(await describedAt(40, 25)).toBe('Former corner 3');
   await moveThirdCorner([40, 25]);
   expect(await describedAt(40, 25)).toBe('Corner 3');
+});
+
+test('Stakeout has its points and results without waiting for the drawing', async () => {
+  const { projectId, ids, read } = await openLots([['104/7', 0]]);
+  await vi.waitFor(() => expect(useProjectStore.getState().tileRevision).toBe(1));
+  const round = await cornerRound(useProjectStore.getState().project, await read(ids[0]));
+  expect(queryClient.getQueryData(queryKeys.points(projectId)).map(({ id }) => id)).toEqual(round);
+  expect(queryClient.getQueryData(queryKeys.stakeoutResults(projectId))).toEqual([]);
+  expect(useProjectStore.getState().tileRevision).toBe(1);
+  await vi.waitFor(() => expect(useProjectStore.getState().tileRevision).toBe(2));
 });
 
 test('a shared corner is named for the parcel being staked, unless the user has described it', async () => {

@@ -11,8 +11,8 @@ import type { Project } from '@cad-gis-field/core/model';
 import { i18n } from '@/i18n';
 import { CORNER_LAYER, localDatabase, readFeatures, readNextPoint } from '@/services/storage';
 import { colors } from '@/theme';
-import { commit, layerForPurpose, newId } from '../changes';
-import { refreshTiles } from '../projectStore';
+import { commitAhead, layerForPurpose, newId } from '../changes';
+import { useProjectStore } from '../projectStore';
 import { cornerName, cornerNamedIn } from './cornerNames';
 import { grown, samePointRadius, tilesOver } from './parcelPlaces';
 
@@ -59,7 +59,7 @@ async function renameEarlier(
  */
 export async function ensureCornerPoints(project: Project, feature: Feature): Promise<string[]> {
   // Points are found through the tiles, which may still be being packed after an import.
-  await refreshTiles();
+  await useProjectStore.getState().tiles?.refresh();
   const corners = await readCorners(project, feature);
   const projectId = project.id;
   const { layerId, edits } = await layerForPurpose(projectId, CORNER_LAYER, {
@@ -78,6 +78,6 @@ export async function ensureCornerPoints(project: Project, feature: Feature): Pr
     pointId = pointIdAfter(pointId);
     return id;
   });
-  if (points.length > 0) await commit(projectId, [...edits, ...points]);
+  if (points.length > 0) await commitAhead(projectId, [...edits, ...points]);
   return ids;
 }

@@ -4,6 +4,8 @@ import type { Coord, Project } from '@cad-gis-field/core/model';
 import { pastLocks } from '../layerActions';
 import { readLivePosition, subscribeToLivePosition } from '../livePosition';
 import { requestPosition } from '../positionStore';
+import { queryClient } from '../queryClient';
+import { pointsQuery, stakeoutResultsQuery } from '../recordQueries';
 import { ensureCornerPoints } from './cornerPoints';
 
 const FIRST_FIX_WAIT_MS = 2000;
@@ -36,7 +38,12 @@ export async function cornerRound(
 ): Promise<string[] | undefined> {
   if (feature.entity.type !== 'polygon') return undefined;
   const corners = cornersOf(feature.entity);
-  const at = await whereNow();
+  // Read now, Stakeout's lists do not queue behind the packing and drawing of the new points.
+  const [at] = await Promise.all([
+    whereNow(),
+    queryClient.prefetchQuery(pointsQuery(project.id)),
+    queryClient.prefetchQuery(stakeoutResultsQuery(project.id)),
+  ]);
   const start =
     corners.find(({ number }) => number === picked) ?? nearestCorner(corners, at ?? corners[0].at);
   let ids: string[] = [];
