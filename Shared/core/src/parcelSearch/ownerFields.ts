@@ -53,6 +53,10 @@ export function isPrivateField(name: string, privacy: FieldPrivacy = {}): boolea
   return isOwnerField(name) && !(privacy.releasedFields?.includes(name) && isReleasableField(name));
 }
 
+/** A field that is only called a name may be a street's, and the user picks a label by hand. */
+export const mayLabel = (name: string, privacy: FieldPrivacy = {}): boolean =>
+  !isPrivateField(name, { ...privacy, releasedFields: [name] });
+
 /** A value may be a record of its own: JSON, a table, or lines such as `Owner: …`. */
 const holdsOwner = (value: string): boolean => /[:=<\t\n]/.test(value) && namesOwner(value);
 

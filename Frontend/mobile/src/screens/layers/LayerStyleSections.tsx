@@ -1,5 +1,5 @@
 import type { Layer } from '@cad-gis-field/core/model';
-import { isPrivateField } from '@cad-gis-field/core/parcelSearch';
+import { mayLabel } from '@cad-gis-field/core/parcelSearch';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +45,7 @@ export function LayerPoints({ layer: { id, style, color } }: { layer: Layer }): 
     queryFn: () => readAttributeNames(localDatabase, id),
     gcTime: 0,
   });
-  const names = data?.filter((name) => !isPrivateField(name, project));
+  const names = data?.filter((name) => mayLabel(name, project));
   const hint = names?.length === 0 ? t('layers.style.noAttributes') : undefined;
   return (
     <>

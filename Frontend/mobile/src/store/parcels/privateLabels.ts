@@ -1,5 +1,5 @@
 import { updated, type Change } from '@cad-gis-field/core/editing';
-import { isPrivateField } from '@cad-gis-field/core/parcelSearch';
+import { mayLabel } from '@cad-gis-field/core/parcelSearch';
 import { useProjectStore } from '../projectStore';
 
 /** The edits that take the label off each of the open project's layers that shows a private field. */
@@ -8,7 +8,7 @@ export function privateLabelRemovals(): Change {
   return layers.flatMap((layer) => {
     const { label, labelAttribute, ...style } = layer.style;
     const shown = label === 'attribute' ? labelAttribute : undefined;
-    return shown !== undefined && isPrivateField(shown, project)
+    return shown !== undefined && !mayLabel(shown, project)
       ? [updated('layers', layer, { style })]
       : [];
   });
