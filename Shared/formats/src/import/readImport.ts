@@ -47,12 +47,14 @@ export async function readImport(
   const ownAxes = reading.questions.some(({ topic }) => topic === 'axes');
   const { axes = 'en', signs = 'east-north' } = answers;
   if (!ownAxes) reading.questions.push({ topic: 'axes', value: axes, settled: true });
-  return summarise(
+  const preview = await summarise(
     reading,
     nameWithoutExtension(file.name),
     { swapped: !ownAxes && axes === 'ne', signs },
     paceBetween(pace, READING_SHARE, 1),
   );
+  await pace(1);
+  return preview;
 }
 
 /** An empty preview is still shown: its bad rows and skipped objects say why, and an answer may help. */

@@ -12,7 +12,9 @@ export function screenPace(signal: AbortSignal, onProgress: (fraction: number) =
   let resumedAt = performance.now();
   let reportedAt = -Infinity;
   return async (fraction) => {
-    if (!signal.aborted && performance.now() - resumedAt >= WORK_BETWEEN_FRAMES_MS) {
+    // Showing the result is work too, so it does not share a task with the last slice.
+    const isDue = fraction >= 1 || performance.now() - resumedAt >= WORK_BETWEEN_FRAMES_MS;
+    if (!signal.aborted && isDue) {
       if (resumedAt - reportedAt >= BETWEEN_REPORTS_MS) {
         reportedAt = resumedAt;
         onProgress(fraction);
