@@ -25,6 +25,8 @@ test("merges a Windows list once the project's system and the locale's code page
   expect(screen.getByRole('button', { name: 'Import 1 point' })).toBeDisabled();
   await press('Confirm the coordinate system');
   await press('Confirm the text encoding');
+  // The file is read again in that encoding.
+  await screen.findByRole('button', { name: 'Import 1 point', disabled: false });
   await press('Import 1 point');
 
   await waitFor(async () => expect(await lastJob()).toMatchObject({ status: 'done', projectId }));
