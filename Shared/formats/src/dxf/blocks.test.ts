@@ -211,11 +211,14 @@ describe('attributes', () => {
     ]);
   });
 
-  it.each(['12.5/11.9', `12'-6"`, '12.5 yd', '1,250 ft', '12.500 mm'])('list the height %j as skipped', async (label) => {
-    const reading = await read(mark, surveyed(0, attribute('PT', '7'), attribute('Z', label)));
-    expect(positions(entitiesOf(reading))).toEqual([[50, 60]]);
-    expect(reading.skipped).toEqual({ 0: { 'Height attribute that is not a number': 1 } });
-  });
+  it.each(['12.5/11.9', `12'-6"`, '12.5 yd', '1,250 ft', '12.500 mm'])(
+    'list the height %j as skipped',
+    async (label) => {
+      const reading = await read(mark, surveyed(0, attribute('PT', '7'), attribute('Z', label)));
+      expect(positions(entitiesOf(reading))).toEqual([[50, 60]]);
+      expect(reading.skipped).toEqual({ 0: { 'Height attribute that is not a number': 1 } });
+    },
+  );
 
   it('make a point of a survey block', async () => {
     const values = [attribute('POINT', '101'), attribute('ELEV', '12,35'), attribute('DESC', 'IP')];
